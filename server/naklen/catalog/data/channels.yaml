@@ -1,0 +1,9 @@
+- {id: bein-sports, name: beIN SPORTS, short_name: beIN, platform: beIN, color: "#5C2D91", page_url: "https://beinsports.com.tr/"}
+- {id: bein-sports-1, name: beIN SPORTS 1, short_name: beIN 1, platform: beIN, color: "#5C2D91", page_url: "https://beinsports.com.tr/"}
+- {id: bein-sports-2, name: beIN SPORTS 2, short_name: beIN 2, platform: beIN, color: "#5C2D91", page_url: "https://beinsports.com.tr/"}
+- {id: s-sport, name: S Sport, short_name: S Sport, platform: S Sport, color: "#8A5A00", page_url: "https://www.ssport.tv/"}
+- {id: s-sport-plus, name: S Sport Plus, short_name: S Sport+, platform: S Sport, color: "#8A5A00", page_url: "https://www.ssport.tv/"}
+- {id: trt-1, name: TRT 1, short_name: TRT 1, platform: TRT, color: "#C8161D", is_free_to_air: true, page_url: "https://www.trt1.com.tr/"}
+- {id: trt-spor, name: TRT Spor, short_name: TRT Spor, platform: TRT, color: "#116B39", is_free_to_air: true, page_url: "https://www.trtspor.com.tr/"}
+- {id: tv8-5, name: "TV8,5", short_name: "TV8,5", platform: TV8, color: "#B3261E", is_free_to_air: true, page_url: "https://www.tv8.com.tr/"}
+- {id: eurosport-1, name: Eurosport 1, short_name: Eurosport, platform: Eurosport, color: "#1B2A6B"}

@@ -1,0 +1,28 @@
+- {id: super-lig, sport_id: football, name: Süper Lig, country: TR, type: league}
+- {id: champions-league, sport_id: football, name: Şampiyonlar Ligi, name_en: Champions League, country: EU, type: cup, has_bracket: true}
+- {id: premier-league, sport_id: football, name: Premier Lig, name_en: Premier League, country: GB-ENG, type: league}
+- {id: la-liga, sport_id: football, name: La Liga, country: ES, type: league}
+- {id: serie-a, sport_id: football, name: Serie A, country: IT, type: league}
+- {id: bundesliga, sport_id: football, name: Bundesliga, country: DE, type: league}
+- {id: ligue-1, sport_id: football, name: Ligue 1, country: FR, type: league}
+- {id: eredivisie, sport_id: football, name: Eredivisie, country: NL, type: league}
+- {id: primeira-liga, sport_id: football, name: Portekiz Ligi, name_en: Primeira Liga, country: PT, type: league}
+- {id: world-cup, sport_id: football, name: Dünya Kupası, name_en: World Cup, country: WORLD, type: cup, has_bracket: true}
+- {id: euro, sport_id: football, name: Avrupa Şampiyonası, name_en: European Championship, country: EU, type: cup, has_bracket: true}
+- {id: turkiye-kupasi, sport_id: football, name: Türkiye Kupası, name_en: Turkish Cup, country: TR, type: cup, has_bracket: true}
+- {id: euroleague, sport_id: basketball, name: EuroLeague, country: EU, type: league, has_bracket: true}
+- {id: sultanlar-ligi, sport_id: volleyball, name: Sultanlar Ligi, country: TR, type: league, gender: women}
+- {id: australian-open, sport_id: tennis, name: Avustralya Açık, name_en: Australian Open, country: AU, type: tour, has_bracket: true}
+- {id: ehf-champions-league, sport_id: handball, name: EHF Şampiyonlar Ligi, name_en: EHF Champions League, country: EU, type: cup, has_bracket: true}
+- {id: ufc, sport_id: mma, name: UFC, country: WORLD, type: series}
+- {id: nfl, sport_id: american_football, name: NFL, country: US, type: league, has_bracket: true}
+- {id: formula-1, sport_id: motorsport, name: Formula 1, country: WORLD, type: series}
+- {id: motogp, sport_id: motorsport, name: MotoGP, country: WORLD, type: series}
+- {id: other-football, sport_id: football, name: Diğer, name_en: Other, country: WORLD, type: series}
+- {id: other-basketball, sport_id: basketball, name: Diğer, name_en: Other, country: WORLD, type: series}
+- {id: other-volleyball, sport_id: volleyball, name: Diğer, name_en: Other, country: WORLD, type: series}
+- {id: other-tennis, sport_id: tennis, name: Diğer, name_en: Other, country: WORLD, type: series}
+- {id: other-handball, sport_id: handball, name: Diğer, name_en: Other, country: WORLD, type: series}
+- {id: other-mma, sport_id: mma, name: Diğer, name_en: Other, country: WORLD, type: series}
+- {id: other-american-football, sport_id: american_football, name: Diğer, name_en: Other, country: WORLD, type: series}
+- {id: other-motorsport, sport_id: motorsport, name: Diğer, name_en: Other, country: WORLD, type: series}

@@ -1,0 +1,1 @@
+- {id: super-lig-bein, competition_id: super-lig, channel_id: bein-sports, starts_on: 2024-07-01, ends_on: 2027-06-30, evidence: Press reports of the tender through 2026/27}

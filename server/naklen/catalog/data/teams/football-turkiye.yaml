@@ -1,0 +1,4 @@
+- {id: galatasaray, name: Galatasaray, abbreviation: GS, country_code: TR, colors: ["#A90432", "#FDB912"], aliases: [Cimbom, GS]}
+- {id: fenerbahce, name: Fenerbahçe, abbreviation: FB, country_code: TR, colors: ["#163962", "#FFED00"], aliases: [FB]}
+- {id: besiktas, name: Beşiktaş, abbreviation: BJK, country_code: TR, colors: ["#111111", "#FFFFFF"], aliases: [BJK]}
+- {id: trabzonspor, name: Trabzonspor, abbreviation: TS, country_code: TR, colors: ["#7A1433", "#6CB7E6"]}

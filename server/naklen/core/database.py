@@ -1,0 +1,71 @@
+"""The declarative base, the engine and post-commit callbacks."""
+
+from collections.abc import Callable, Collection
+from datetime import datetime
+from enum import StrEnum
+from typing import Any, ClassVar
+
+from sqlalchemy import (
+    ColumnElement,
+    DateTime,
+    Engine,
+    Enum,
+    MetaData,
+    Row,
+    SQLColumnExpression,
+    Text,
+    any_,
+    create_engine,
+    event,
+    literal,
+    make_url,
+)
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlalchemy.orm import DeclarativeBase, Session
+
+JsonObject = dict[str, Any]
+AnyRow = Row[*tuple[Any, ...]]
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {
+        str: Text,
+        datetime: DateTime(timezone=True),
+        list[str]: ARRAY(Text),
+        JsonObject: JSONB(none_as_null=True),
+        list[JsonObject]: JSONB(none_as_null=True),
+        StrEnum: Enum(
+            StrEnum,
+            native_enum=False,
+            length=32,
+            values_callable=lambda members: [member.value for member in members],
+        ),
+    }
+
+
+def create_database_engine(database_url: str) -> Engine:
+    return create_engine(
+        make_url(database_url).set(drivername="postgresql+psycopg"),
+        pool_pre_ping=True,
+        pool_timeout=5,
+        hide_parameters=True,
+        connect_args={"connect_timeout": 3, "options": "-c timezone=UTC"},
+    )
+
+
+def run_after_commit(session: Session, callback: Callable[[], object]) -> None:
+    """Call `callback` once the session's transaction has committed."""
+    event.listen(session, "after_commit", lambda _session: callback(), once=True)
+
+
+def match_any(column: SQLColumnExpression[Any], values: Collection[str]) -> ColumnElement[bool]:
+    """`column IN values` with one array parameter, so the number of values is not limited."""
+    return column == any_(literal(list(values), ARRAY(Text)))

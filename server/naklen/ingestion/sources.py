@@ -1,0 +1,73 @@
+"""Scheduled pulls: one at a time per source, bounded in size, with the outcome recorded."""
+
+import hashlib
+from collections.abc import Callable
+from contextlib import suppress
+from tempfile import TemporaryFile
+from typing import IO
+
+import httpx
+import structlog
+from pydantic import HttpUrl, ValidationError
+from redis.exceptions import LockError
+from sqlalchemy.orm import Session
+
+from naklen.core.clock import get_current_time
+from naklen.core.errors import ServiceError, TooLargeError
+from naklen.core.services import Services
+from naklen.ingestion.models import SourceStatus
+
+logger = structlog.get_logger()
+
+DOWNLOAD_TIMEOUT_SECONDS = 20
+LOCK_TIMEOUT_SECONDS = 60
+MAX_DOWNLOAD_BYTES = 64 * 1024 * 1024
+
+
+def get_source_name(url: HttpUrl) -> str:
+    """Name a source without the URL's credentials and query, which may hold an API key."""
+    digest = hashlib.blake2b(str(url).encode(), digest_size=3).hexdigest()
+    return f"{url.host}{url.path} ({digest})"
+
+
+def download_file(url: HttpUrl, output_file: IO[bytes]) -> None:
+    with httpx.stream(
+        "GET", str(url), timeout=DOWNLOAD_TIMEOUT_SECONDS, follow_redirects=True
+    ) as response:
+        response.raise_for_status()
+        for chunk in response.iter_bytes():
+            output_file.write(chunk)
+            if output_file.tell() > MAX_DOWNLOAD_BYTES:
+                raise TooLargeError(f"The response exceeds {MAX_DOWNLOAD_BYTES} bytes")
+    output_file.seek(0)
+
+
+def describe_error(error: Exception) -> str:
+    if isinstance(error, httpx.HTTPStatusError):
+        return f"HTTP {error.response.status_code}"
+    return type(error).__name__ if isinstance(error, httpx.HTTPError) else str(error)[:500]
+
+
+def pull_source(
+    services: Services, url: HttpUrl, import_file: Callable[[Session, IO[bytes]], object]
+) -> None:
+    """Download `url` and pass it to `import_file`, unless a pull of it is still running."""
+    name = get_source_name(url)
+    lock_name = f"{services.settings.deployment_name}:pull:{name}"
+    lock = services.redis.lock(lock_name, timeout=LOCK_TIMEOUT_SECONDS)
+    if not lock.acquire(blocking=False):
+        return
+    try:
+        with TemporaryFile() as file:
+            download_file(url, file)
+            with services.begin_transaction() as session:
+                import_file(session, file)
+                now = get_current_time()
+                session.merge(SourceStatus(name=name, last_success_at=now, last_error=None))
+    except (httpx.HTTPError, ServiceError, ValidationError) as error:
+        logger.warning("pull_failed", source=name, error=describe_error(error))
+        with services.begin_transaction() as session:
+            session.merge(SourceStatus(name=name, last_error=describe_error(error)))
+    finally:
+        with suppress(LockError):
+            lock.release()
