@@ -9,6 +9,7 @@ from naklen.broadcasts.router import router as broadcasts_router
 from naklen.catalog.router import router as catalog_router
 from naklen.core.error_handlers import ERROR_RESPONSES, add_error_handlers
 from naklen.core.health import router as health_router
+from naklen.core.rate_counter import RateCounter
 from naklen.core.response_cache import ResponseCache
 from naklen.core.services import Services
 from naklen.events.router import router as events_router
@@ -58,5 +59,6 @@ def create_api(services: Services) -> FastAPI:
         raise RuntimeError("SESSION_SECRET must be set to a random value of 32 or more characters")
     app = create_routes()
     app.state.services = services
+    app.state.rate_counter = RateCounter(services.redis, services.settings.deployment_name)
     app.state.response_cache = ResponseCache(services)
     return app

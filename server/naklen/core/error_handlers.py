@@ -37,7 +37,7 @@ def render_error(
 
 def render_service_error(error: ServiceError) -> Response:
     body = ErrorBody(code=error.code, message=str(error), details=error.details)
-    return render_error(error.status_code, body)
+    return render_error(error.status_code, body, error.headers)
 
 
 def add_error_handlers(app: FastAPI) -> None:

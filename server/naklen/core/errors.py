@@ -32,9 +32,15 @@ class ServiceError(Exception):
     status_code = 500
     code = "internal_error"
 
-    def __init__(self, message: str, details: Iterable[FieldError] = ()) -> None:
+    def __init__(
+        self,
+        message: str,
+        details: Iterable[FieldError] = (),
+        headers: Mapping[str, str] | None = None,
+    ) -> None:
         super().__init__(message)
         self.details = list(details)
+        self.headers = headers
 
 
 class InvalidInputError(ServiceError):

@@ -1,0 +1,39 @@
+"""Per-address request limits for routes."""
+
+from collections.abc import Callable
+from ipaddress import IPv6Address, IPv6Network, ip_address
+
+from fastapi.requests import HTTPConnection
+from limits import parse
+
+from naklen.core.rate_counter import RateCounter
+
+IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
+
+
+def get_client_key(host: str) -> str:
+    """Return `host`, or its /64 network for IPv6: a subscriber holds every address in it."""
+    try:
+        address = ip_address(host)
+    except ValueError:
+        return host
+    if not isinstance(address, IPv6Address):
+        return host
+    network = IPv6Network((int(address), IPV6_SUBSCRIBER_PREFIX_LENGTH), strict=False)
+    return str(address.ipv4_mapped or network)
+
+
+def limit_rate(name: str, rate: str) -> Callable[[HTTPConnection], None]:
+    """Return a dependency that answers 429 past `rate`; routes with one `name` share a count.
+
+    Use it as `dependencies=[Depends(limit_rate("sign-in", "10/minute"))]`.
+    """
+    parsed_rate = parse(rate)
+
+    # FastAPI runs a synchronous dependency in its thread pool, off the event loop.
+    def check_rate(connection: HTTPConnection) -> None:
+        counter: RateCounter = connection.app.state.rate_counter
+        host = connection.client.host if connection.client else "unknown"
+        counter.count_request(parsed_rate, name, get_client_key(host))
+
+    return check_rate
