@@ -1,23 +1,173 @@
-- {id: super-lig, sport_id: football, name: Süper Lig, country: TR, type: league}
-- {id: champions-league, sport_id: football, name: Şampiyonlar Ligi, name_en: Champions League, country: EU, type: cup, has_bracket: true}
-- {id: premier-league, sport_id: football, name: Premier Lig, name_en: Premier League, country: GB-ENG, type: league}
-- {id: la-liga, sport_id: football, name: La Liga, country: ES, type: league}
-- {id: serie-a, sport_id: football, name: Serie A, country: IT, type: league}
-- {id: bundesliga, sport_id: football, name: Bundesliga, country: DE, type: league}
-- {id: ligue-1, sport_id: football, name: Ligue 1, country: FR, type: league}
-- {id: eredivisie, sport_id: football, name: Eredivisie, country: NL, type: league}
-- {id: primeira-liga, sport_id: football, name: Portekiz Ligi, name_en: Primeira Liga, country: PT, type: league}
-- {id: world-cup, sport_id: football, name: Dünya Kupası, name_en: World Cup, country: WORLD, type: cup, has_bracket: true}
-- {id: euro, sport_id: football, name: Avrupa Şampiyonası, name_en: European Championship, country: EU, type: cup, has_bracket: true}
-- {id: turkiye-kupasi, sport_id: football, name: Türkiye Kupası, name_en: Turkish Cup, country: TR, type: cup, has_bracket: true}
-- {id: euroleague, sport_id: basketball, name: EuroLeague, country: EU, type: league, has_bracket: true}
-- {id: sultanlar-ligi, sport_id: volleyball, name: Sultanlar Ligi, country: TR, type: league, gender: women}
+# Competitions in display order. `aliases` are the spellings of listings, within one sport.
+
+- {id: super-lig, sport_id: football, name: Süper Lig, country: TR, type: league, aliases: [Trendyol Süper Lig, Türkiye Süper Ligi, Turkish Süper Lig]}
+- {id: champions-league, sport_id: football, name: Şampiyonlar Ligi, name_en: Champions League, country: EU, type: cup, has_bracket: true, aliases: [UEFA Şampiyonlar Ligi, UEFA Champions League, UCL]}
+- {id: world-cup, sport_id: football, name: Dünya Kupası, name_en: World Cup, country: WORLD, type: cup, has_bracket: true, aliases: [FIFA Dünya Kupası, FIFA World Cup]}
+- {id: euro, sport_id: football, name: Avrupa Şampiyonası, name_en: European Championship, country: EU, type: cup, has_bracket: true, aliases: [EURO, UEFA EURO, Avrupa Futbol Şampiyonası]}
+- {id: europa-league, sport_id: football, name: Avrupa Ligi, name_en: Europa League, country: EU, type: cup, has_bracket: true, aliases: [UEFA Avrupa Ligi, UEFA Europa League]}
+- {id: conference-league, sport_id: football, name: Konferans Ligi, name_en: Conference League, country: EU, type: cup, has_bracket: true, aliases: [UEFA Konferans Ligi, UEFA Avrupa Konferans Ligi, UEFA Conference League]}
+- {id: turkiye-kupasi, sport_id: football, name: Türkiye Kupası, name_en: Turkish Cup, country: TR, type: cup, has_bracket: true, aliases: [Ziraat Türkiye Kupası, ZTK]}
+- {id: turkish-super-cup, sport_id: football, name: Süper Kupa, name_en: Turkish Super Cup, country: TR, type: cup, has_bracket: true, aliases: [Turkcell Süper Kupa, TFF Süper Kupa]}
+- {id: premier-league, sport_id: football, name: Premier Lig, name_en: Premier League, country: GB-ENG, type: league, aliases: [İngiltere Premier Lig, İngiltere Premier Ligi, EPL]}
+- {id: la-liga, sport_id: football, name: La Liga, country: ES, type: league, aliases: [İspanya La Liga, LaLiga, İspanya Ligi, Primera División]}
+- {id: serie-a, sport_id: football, name: Serie A, country: IT, type: league, aliases: [İtalya Serie A, İtalya Ligi]}
+- {id: bundesliga, sport_id: football, name: Bundesliga, country: DE, type: league, aliases: [Almanya Bundesliga, Almanya Ligi]}
+- {id: ligue-1, sport_id: football, name: Ligue 1, country: FR, type: league, aliases: [Fransa Ligue 1, Fransa Ligi, Fransa Lig 1]}
+- {id: tff-1-lig, sport_id: football, name: 1. Lig, country: TR, type: league, aliases: [Trendyol 1. Lig, TFF 1. Lig]}
+- {id: eredivisie, sport_id: football, name: Eredivisie, country: NL, type: league, aliases: [Hollanda Eredivisie, Hollanda Ligi]}
+- {id: primeira-liga, sport_id: football, name: Portekiz Ligi, name_en: Primeira Liga, country: PT, type: league, aliases: [Portekiz Premier Lig, Liga Portugal, Portekiz Liga NOS]}
+- {id: saudi-pro-league, sport_id: football, name: Suudi Pro Lig, name_en: Saudi Pro League, country: SA, type: league, aliases: [Suudi Arabistan Pro Lig, Suudi Arabistan Ligi]}
+- {id: nations-league, sport_id: football, name: Uluslar Ligi, name_en: Nations League, country: EU, type: cup, has_bracket: true, aliases: [UEFA Uluslar Ligi, UEFA Nations League]}
+- {id: world-cup-qualifiers-europe, sport_id: football, name: Dünya Kupası Avrupa Elemeleri, name_en: World Cup European Qualifiers, country: EU, type: cup, aliases: [Dünya Kupası Elemeleri, FIFA Dünya Kupası Avrupa Elemeleri]}
+- {id: euro-qualifiers, sport_id: football, name: Avrupa Şampiyonası Elemeleri, name_en: European Championship Qualifiers, country: EU, type: cup, aliases: [EURO Elemeleri]}
+- {id: uefa-super-cup, sport_id: football, name: UEFA Süper Kupa, name_en: UEFA Super Cup, country: EU, type: cup}
+- {id: club-world-cup, sport_id: football, name: Kulüpler Dünya Kupası, name_en: Club World Cup, country: WORLD, type: cup, has_bracket: true, aliases: [FIFA Kulüpler Dünya Kupası]}
+- {id: tff-2-lig, sport_id: football, name: 2. Lig, country: TR, type: league, aliases: [Nesine 2. Lig, TFF 2. Lig]}
+- {id: tff-3-lig, sport_id: football, name: 3. Lig, country: TR, type: league, aliases: [Nesine 3. Lig, TFF 3. Lig]}
+- {id: womens-super-lig, sport_id: football, name: Kadın Futbol Süper Ligi, name_en: Women's Süper Lig, country: TR, type: league, gender: women, aliases: [Turkcell Kadın Futbol Süper Ligi, Kadınlar Süper Lig]}
+- {id: womens-champions-league, sport_id: football, name: Kadınlar Şampiyonlar Ligi, name_en: Women's Champions League, country: EU, type: cup, gender: women, has_bracket: true, aliases: [UEFA Kadınlar Şampiyonlar Ligi]}
+- {id: womens-world-cup, sport_id: football, name: Kadınlar Dünya Kupası, name_en: Women's World Cup, country: WORLD, type: cup, gender: women, has_bracket: true, aliases: [FIFA Kadınlar Dünya Kupası]}
+- {id: womens-nations-league, sport_id: football, name: Kadınlar Uluslar Ligi, name_en: Women's Nations League, country: EU, type: cup, gender: women, has_bracket: true, aliases: [UEFA Kadınlar Uluslar Ligi]}
+- {id: womens-super-league, sport_id: football, name: İngiltere Kadınlar Süper Ligi, name_en: Women's Super League, country: GB-ENG, type: league, gender: women, aliases: [WSL]}
+- {id: liga-f, sport_id: football, name: Liga F, country: ES, type: league, gender: women, aliases: [İspanya Kadınlar Ligi]}
+- {id: championship, sport_id: football, name: Championship, country: GB-ENG, type: league, aliases: [İngiltere Championship, EFL Championship]}
+- {id: fa-cup, sport_id: football, name: FA Cup, country: GB-ENG, type: cup, has_bracket: true, aliases: [İngiltere FA Cup, İngiltere Federasyon Kupası]}
+- {id: efl-cup, sport_id: football, name: İngiltere Lig Kupası, name_en: EFL Cup, country: GB-ENG, type: cup, has_bracket: true, aliases: [Carabao Cup, Carabao Kupası]}
+- {id: copa-del-rey, sport_id: football, name: İspanya Kral Kupası, name_en: Copa del Rey, country: ES, type: cup, has_bracket: true, aliases: [Kral Kupası]}
+- {id: spanish-super-cup, sport_id: football, name: İspanya Süper Kupası, name_en: Spanish Super Cup, country: ES, type: cup, has_bracket: true, aliases: [Supercopa de España]}
+- {id: la-liga-2, sport_id: football, name: La Liga 2, country: ES, type: league, aliases: [İspanya La Liga 2, Segunda División]}
+- {id: coppa-italia, sport_id: football, name: İtalya Kupası, name_en: Coppa Italia, country: IT, type: cup, has_bracket: true}
+- {id: italian-super-cup, sport_id: football, name: İtalya Süper Kupası, name_en: Italian Super Cup, country: IT, type: cup, has_bracket: true, aliases: [Supercoppa Italiana]}
+- {id: serie-b, sport_id: football, name: Serie B, country: IT, type: league, aliases: [İtalya Serie B]}
+- {id: dfb-pokal, sport_id: football, name: Almanya Kupası, name_en: DFB-Pokal, country: DE, type: cup, has_bracket: true}
+- {id: bundesliga-2, sport_id: football, name: 2. Bundesliga, country: DE, type: league, aliases: [Almanya Bundesliga 2, Bundesliga 2, Almanya 2. Bundesliga]}
+- {id: coupe-de-france, sport_id: football, name: Fransa Kupası, name_en: Coupe de France, country: FR, type: cup, has_bracket: true}
+- {id: ligue-2, sport_id: football, name: Ligue 2, country: FR, type: league, aliases: [Fransa Ligue 2]}
+- {id: knvb-cup, sport_id: football, name: Hollanda Kupası, name_en: KNVB Cup, country: NL, type: cup, has_bracket: true}
+- {id: taca-de-portugal, sport_id: football, name: Portekiz Kupası, name_en: Taça de Portugal, country: PT, type: cup, has_bracket: true}
+- {id: belgian-pro-league, sport_id: football, name: Belçika Ligi, name_en: Belgian Pro League, country: BE, type: league, aliases: [Belçika Pro Lig, Jupiler Pro Lig]}
+- {id: scottish-premiership, sport_id: football, name: İskoçya Premier Lig, name_en: Scottish Premiership, country: GB-SCT, type: league, aliases: [İskoçya Ligi, İskoçya Premiership]}
+- {id: scottish-cup, sport_id: football, name: İskoçya Kupası, name_en: Scottish Cup, country: GB-SCT, type: cup, has_bracket: true}
+- {id: austrian-bundesliga, sport_id: football, name: Avusturya Ligi, name_en: Austrian Bundesliga, country: AT, type: league, aliases: [Avusturya Bundesliga]}
+- {id: swiss-super-league, sport_id: football, name: İsviçre Ligi, name_en: Swiss Super League, country: CH, type: league, aliases: [İsviçre Süper Lig]}
+- {id: greek-super-league, sport_id: football, name: Yunanistan Ligi, name_en: Greek Super League, country: GR, type: league, aliases: [Yunanistan Süper Lig]}
+- {id: danish-superliga, sport_id: football, name: Danimarka Ligi, name_en: Danish Superliga, country: DK, type: league, aliases: [Danimarka Süper Lig]}
+- {id: eliteserien, sport_id: football, name: Norveç Ligi, name_en: Eliteserien, country: "NO", type: league, aliases: [Norveç Eliteserien]}
+- {id: azerbaijan-premier-league, sport_id: football, name: Azerbaycan Premier Lig, name_en: Azerbaijan Premier League, country: AZ, type: league, aliases: [Azerbaycan Ligi]}
+- {id: mls, sport_id: football, name: MLS, country: US, type: league, aliases: [Major League Soccer, ABD MLS]}
+- {id: usl-championship, sport_id: football, name: USL Championship, country: US, type: league, aliases: [ABD USL Championship]}
+- {id: brasileirao, sport_id: football, name: Brezilya Serie A, name_en: Brasileirão, country: BR, type: league, aliases: [Brezilya Ligi]}
+- {id: argentine-primera, sport_id: football, name: Arjantin Ligi, name_en: Argentine Primera División, country: AR, type: league, aliases: [Arjantin Premier Lig, Liga Profesional]}
+- {id: a-league, sport_id: football, name: A-League, country: AU, type: league, aliases: [Avustralya A-League, Avustralya Ligi]}
+- {id: copa-libertadores, sport_id: football, name: Copa Libertadores, country: WORLD, type: cup, has_bracket: true, aliases: [Libertadores Kupası, CONMEBOL Libertadores]}
+- {id: afc-champions-league, sport_id: football, name: Asya Şampiyonlar Ligi, name_en: AFC Champions League Elite, country: WORLD, type: cup, has_bracket: true, aliases: [AFC Şampiyonlar Ligi]}
+- {id: africa-cup-of-nations, sport_id: football, name: Afrika Uluslar Kupası, name_en: Africa Cup of Nations, country: WORLD, type: cup, has_bracket: true, aliases: [AFCON]}
+- {id: asian-cup, sport_id: football, name: Asya Kupası, name_en: Asian Cup, country: WORLD, type: cup, has_bracket: true, aliases: [AFC Asya Kupası]}
+- {id: copa-america, sport_id: football, name: Copa América, country: WORLD, type: cup, has_bracket: true, aliases: [Amerika Kupası]}
+- {id: uefa-youth-league, sport_id: football, name: UEFA Gençlik Ligi, name_en: UEFA Youth League, country: EU, type: cup, has_bracket: true}
+- {id: football-friendlies, sport_id: football, name: Hazırlık Maçları, name_en: Friendlies, country: WORLD, type: series, aliases: [Hazırlık Maçı, Dostluk Maçı, Özel Maç]}
+
+- {id: euroleague, sport_id: basketball, name: EuroLeague, country: EU, type: league, has_bracket: true, aliases: [Turkish Airlines EuroLeague, THY Avrupa Ligi, Avrupa Ligi]}
+- {id: basketbol-super-ligi, sport_id: basketball, name: Basketbol Süper Ligi, name_en: Turkish Basketball Super League, country: TR, type: league, has_bracket: true, aliases: [Türkiye Sigorta Basketbol Süper Ligi, BSL]}
+- {id: nba, sport_id: basketball, name: NBA, country: US, type: league, has_bracket: true}
+- {id: eurocup, sport_id: basketball, name: EuroCup, country: EU, type: cup, has_bracket: true, aliases: [BKT EuroCup]}
+- {id: basketball-champions-league, sport_id: basketball, name: Basketbol Şampiyonlar Ligi, name_en: Basketball Champions League, country: EU, type: cup, has_bracket: true, aliases: [FIBA Şampiyonlar Ligi, FIBA Basketbol Şampiyonlar Ligi, BCL]}
+- {id: fiba-europe-cup, sport_id: basketball, name: FIBA Europe Cup, country: EU, type: cup, has_bracket: true, aliases: [FIBA Avrupa Kupası]}
+- {id: eurobasket, sport_id: basketball, name: EuroBasket, country: EU, type: cup, has_bracket: true, aliases: [Avrupa Basketbol Şampiyonası]}
+- {id: fiba-world-cup, sport_id: basketball, name: FIBA Dünya Kupası, name_en: FIBA World Cup, country: WORLD, type: cup, has_bracket: true, aliases: [Basketbol Dünya Kupası]}
+- {id: fiba-world-cup-qualifiers, sport_id: basketball, name: FIBA Dünya Kupası Elemeleri, name_en: FIBA World Cup Qualifiers, country: WORLD, type: cup, aliases: [FIBA Dünya Kupası Avrupa Elemeleri]}
+- {id: turkish-basketball-cup, sport_id: basketball, name: Basketbol Türkiye Kupası, name_en: Turkish Basketball Cup, country: TR, type: cup, has_bracket: true, aliases: [Türkiye Kupası]}
+- {id: basketball-presidential-cup, sport_id: basketball, name: Cumhurbaşkanlığı Kupası, name_en: Turkish Presidential Cup, country: TR, type: cup}
+- {id: turkiye-basketbol-ligi, sport_id: basketball, name: Türkiye Basketbol Ligi, name_en: Turkish Basketball First League, country: TR, type: league, aliases: [TBL, Türkiye Sigorta Türkiye Basketbol Ligi]}
+- {id: womens-basketbol-super-ligi, sport_id: basketball, name: Kadınlar Basketbol Süper Ligi, name_en: Turkish Women's Basketball Super League, country: TR, type: league, gender: women, has_bracket: true, aliases: [KBSL, Halkbank Kadınlar Basketbol Süper Ligi]}
+- {id: euroleague-women, sport_id: basketball, name: EuroLeague Kadınlar, name_en: EuroLeague Women, country: EU, type: cup, gender: women, has_bracket: true, aliases: [Kadınlar EuroLeague, FIBA Kadınlar Avrupa Ligi]}
+- {id: eurocup-women, sport_id: basketball, name: EuroCup Kadınlar, name_en: EuroCup Women, country: EU, type: cup, gender: women, has_bracket: true, aliases: [Kadınlar EuroCup, FIBA Kadınlar Avrupa Kupası]}
+- {id: fiba-womens-world-cup, sport_id: basketball, name: FIBA Kadınlar Dünya Kupası, name_en: FIBA Women's World Cup, country: WORLD, type: cup, gender: women, has_bracket: true}
+- {id: wnba, sport_id: basketball, name: WNBA, country: US, type: league, gender: women, has_bracket: true}
+- {id: liga-acb, sport_id: basketball, name: İspanya Basketbol Ligi, name_en: Liga ACB, country: ES, type: league, has_bracket: true, aliases: [Liga Endesa, ACB]}
+- {id: lega-basket, sport_id: basketball, name: İtalya Basketbol Ligi, name_en: Lega Basket Serie A, country: IT, type: league, has_bracket: true, aliases: [LBA]}
+- {id: greek-basket-league, sport_id: basketball, name: Yunanistan Basketbol Ligi, name_en: Greek Basketball League, country: GR, type: league, has_bracket: true}
+- {id: basketball-bundesliga, sport_id: basketball, name: Almanya Basketbol Ligi, name_en: Basketball Bundesliga, country: DE, type: league, has_bracket: true, aliases: [BBL]}
+- {id: lnb-elite, sport_id: basketball, name: Fransa Basketbol Ligi, name_en: LNB Élite, country: FR, type: league, has_bracket: true, aliases: [LNB Pro A]}
+- {id: aba-league, sport_id: basketball, name: Adriyatik Ligi, name_en: ABA League, country: EU, type: league, has_bracket: true, aliases: [ABA Ligi]}
+- {id: ncaa-basketball, sport_id: basketball, name: NCAA Basketbol, name_en: NCAA Basketball, country: US, type: league, aliases: [NCAA]}
+
+- {id: sultanlar-ligi, sport_id: volleyball, name: Sultanlar Ligi, country: TR, type: league, gender: women, aliases: [Vodafone Sultanlar Ligi]}
+- {id: efeler-ligi, sport_id: volleyball, name: Efeler Ligi, country: TR, type: league, aliases: [SMS Grup Efeler Ligi]}
+- {id: cev-champions-league-women, sport_id: volleyball, name: CEV Kadınlar Şampiyonlar Ligi, name_en: CEV Women's Champions League, country: EU, type: cup, gender: women, has_bracket: true, aliases: [CEV Şampiyonlar Ligi Kadınlar]}
+- {id: cev-champions-league, sport_id: volleyball, name: CEV Şampiyonlar Ligi, name_en: CEV Champions League, country: EU, type: cup, has_bracket: true, aliases: [CEV Erkekler Şampiyonlar Ligi]}
+- {id: volleyball-nations-league-women, sport_id: volleyball, name: Kadınlar Milletler Ligi, name_en: Women's Volleyball Nations League, country: WORLD, type: cup, gender: women, has_bracket: true, aliases: [FIVB Kadınlar Milletler Ligi, VNL Kadınlar]}
+- {id: volleyball-nations-league, sport_id: volleyball, name: Erkekler Milletler Ligi, name_en: Men's Volleyball Nations League, country: WORLD, type: cup, has_bracket: true, aliases: [FIVB Erkekler Milletler Ligi, VNL Erkekler]}
+- {id: eurovolley-women, sport_id: volleyball, name: Kadınlar Avrupa Voleybol Şampiyonası, name_en: Women's EuroVolley, country: EU, type: cup, gender: women, has_bracket: true}
+- {id: eurovolley, sport_id: volleyball, name: Erkekler Avrupa Voleybol Şampiyonası, name_en: Men's EuroVolley, country: EU, type: cup, has_bracket: true}
+- {id: volleyball-world-championship-women, sport_id: volleyball, name: Kadınlar Dünya Voleybol Şampiyonası, name_en: Women's Volleyball World Championship, country: WORLD, type: cup, gender: women, has_bracket: true, aliases: [FIVB Kadınlar Dünya Şampiyonası]}
+- {id: volleyball-club-world-championship-women, sport_id: volleyball, name: Kadınlar Dünya Kulüpler Şampiyonası, name_en: Women's Club World Championship, country: WORLD, type: cup, gender: women, has_bracket: true, aliases: [FIVB Kadınlar Dünya Kulüpler Şampiyonası]}
+- {id: cev-cup-women, sport_id: volleyball, name: CEV Kadınlar Kupası, name_en: Women's CEV Cup, country: EU, type: cup, gender: women, has_bracket: true, aliases: [Kadınlar CEV Kupası]}
+- {id: cev-cup, sport_id: volleyball, name: CEV Kupası, name_en: CEV Cup, country: EU, type: cup, has_bracket: true, aliases: [Erkekler CEV Kupası]}
+- {id: cev-challenge-cup-women, sport_id: volleyball, name: CEV Kadınlar Challenge Kupası, name_en: Women's CEV Challenge Cup, country: EU, type: cup, gender: women, has_bracket: true}
+- {id: kupa-voley-women, sport_id: volleyball, name: Kadınlar Kupa Voley, name_en: Turkish Women's Volleyball Cup, country: TR, type: cup, gender: women, has_bracket: true, aliases: [AXA Sigorta Kadınlar Kupa Voley]}
+- {id: kupa-voley, sport_id: volleyball, name: Erkekler Kupa Voley, name_en: Turkish Men's Volleyball Cup, country: TR, type: cup, has_bracket: true, aliases: [AXA Sigorta Erkekler Kupa Voley]}
+- {id: serie-a1-women, sport_id: volleyball, name: İtalya Kadınlar Voleybol Ligi, name_en: Serie A1 Women, country: IT, type: league, gender: women}
+- {id: superlega, sport_id: volleyball, name: İtalya Erkekler Voleybol Ligi, name_en: SuperLega, country: IT, type: league}
+
 - {id: australian-open, sport_id: tennis, name: Avustralya Açık, name_en: Australian Open, country: AU, type: tour, has_bracket: true}
-- {id: ehf-champions-league, sport_id: handball, name: EHF Şampiyonlar Ligi, name_en: EHF Champions League, country: EU, type: cup, has_bracket: true}
-- {id: ufc, sport_id: mma, name: UFC, country: WORLD, type: series}
+- {id: roland-garros, sport_id: tennis, name: Roland Garros, country: FR, type: tour, has_bracket: true, aliases: [Fransa Açık, French Open]}
+- {id: wimbledon, sport_id: tennis, name: Wimbledon, country: GB, type: tour, has_bracket: true}
+- {id: us-open, sport_id: tennis, name: Amerika Açık, name_en: US Open, country: US, type: tour, has_bracket: true, aliases: [ABD Açık]}
+- {id: atp-finals, sport_id: tennis, name: ATP Finalleri, name_en: ATP Finals, country: WORLD, type: tour, has_bracket: true}
+- {id: wta-finals, sport_id: tennis, name: WTA Finalleri, name_en: WTA Finals, country: WORLD, type: tour, gender: women, has_bracket: true}
+- {id: atp-masters-1000, sport_id: tennis, name: ATP Masters 1000, country: WORLD, type: tour, aliases: [ATP 1000]}
+- {id: wta-1000, sport_id: tennis, name: WTA 1000, country: WORLD, type: tour, gender: women}
+- {id: atp-500, sport_id: tennis, name: ATP 500, country: WORLD, type: tour}
+- {id: wta-500, sport_id: tennis, name: WTA 500, country: WORLD, type: tour, gender: women}
+- {id: atp-250, sport_id: tennis, name: ATP 250, country: WORLD, type: tour}
+- {id: wta-250, sport_id: tennis, name: WTA 250, country: WORLD, type: tour, gender: women}
+- {id: davis-cup, sport_id: tennis, name: Davis Kupası, name_en: Davis Cup, country: WORLD, type: cup}
+- {id: billie-jean-king-cup, sport_id: tennis, name: Billie Jean King Kupası, name_en: Billie Jean King Cup, country: WORLD, type: cup, gender: women}
+- {id: united-cup, sport_id: tennis, name: United Cup, country: AU, type: cup}
+- {id: laver-cup, sport_id: tennis, name: Laver Kupası, name_en: Laver Cup, country: WORLD, type: cup}
+
+- {id: hentbol-super-ligi, sport_id: handball, name: Hentbol Erkekler Süper Ligi, name_en: Turkish Men's Handball Super League, country: TR, type: league, aliases: [Hentbol Süper Lig, Erkekler Hentbol Süper Ligi]}
+- {id: womens-hentbol-super-ligi, sport_id: handball, name: Hentbol Kadınlar Süper Ligi, name_en: Turkish Women's Handball Super League, country: TR, type: league, gender: women, aliases: [Kadınlar Hentbol Süper Ligi]}
+- {id: ehf-champions-league, sport_id: handball, name: EHF Şampiyonlar Ligi, name_en: EHF Champions League, country: EU, type: cup, has_bracket: true, aliases: [Hentbol Şampiyonlar Ligi]}
+- {id: ehf-champions-league-women, sport_id: handball, name: EHF Kadınlar Şampiyonlar Ligi, name_en: EHF Women's Champions League, country: EU, type: cup, gender: women, has_bracket: true}
+- {id: ehf-european-league, sport_id: handball, name: EHF Avrupa Ligi, name_en: EHF European League, country: EU, type: cup, has_bracket: true}
+- {id: ehf-european-cup, sport_id: handball, name: EHF Avrupa Kupası, name_en: EHF European Cup, country: EU, type: cup, has_bracket: true}
+- {id: handball-world-championship, sport_id: handball, name: Dünya Hentbol Şampiyonası, name_en: World Handball Championship, country: WORLD, type: cup, has_bracket: true, aliases: [IHF Dünya Şampiyonası]}
+- {id: ehf-euro, sport_id: handball, name: Avrupa Hentbol Şampiyonası, name_en: EHF EURO, country: EU, type: cup, has_bracket: true}
+- {id: ehf-euro-women, sport_id: handball, name: Kadınlar Avrupa Hentbol Şampiyonası, name_en: Women's EHF EURO, country: EU, type: cup, gender: women, has_bracket: true}
+- {id: handball-bundesliga, sport_id: handball, name: Almanya Hentbol Ligi, name_en: Handball-Bundesliga, country: DE, type: league}
+
+- {id: ufc, sport_id: mma, name: UFC, country: WORLD, type: series, aliases: [UFC Dövüş Serisi, UFC Fight Night]}
+- {id: pfl, sport_id: mma, name: PFL, country: WORLD, type: series, aliases: [Professional Fighters League]}
+- {id: one-championship, sport_id: mma, name: ONE Championship, country: WORLD, type: series, aliases: [ONE FC]}
+- {id: cage-warriors, sport_id: mma, name: Cage Warriors, country: GB, type: series}
+- {id: ksw, sport_id: mma, name: KSW, country: PL, type: series}
+- {id: oktagon, sport_id: mma, name: Oktagon MMA, country: CZ, type: series, aliases: [Oktagon]}
+
 - {id: nfl, sport_id: american_football, name: NFL, country: US, type: league, has_bracket: true}
-- {id: formula-1, sport_id: motorsport, name: Formula 1, country: WORLD, type: series}
-- {id: motogp, sport_id: motorsport, name: MotoGP, country: WORLD, type: series}
+- {id: ncaa-football, sport_id: american_football, name: NCAA Amerikan Futbolu, name_en: NCAA Football, country: US, type: league, aliases: [NCAA, Kolej Futbolu]}
+- {id: ufl, sport_id: american_football, name: UFL, country: US, type: league, aliases: [United Football League]}
+- {id: cfl, sport_id: american_football, name: CFL, country: CA, type: league, aliases: [Kanada Futbol Ligi]}
+- {id: korumali-futbol-ligi, sport_id: american_football, name: Korumalı Futbol 1. Ligi, name_en: Turkish American Football League, country: TR, type: league, aliases: [Türkiye Korumalı Futbol Ligi]}
+
+- {id: formula-1, sport_id: motorsport, name: Formula 1, country: WORLD, type: series, aliases: [F1]}
+- {id: motogp, sport_id: motorsport, name: MotoGP, country: WORLD, type: series, aliases: [Moto GP]}
+- {id: world-superbike, sport_id: motorsport, name: Dünya Superbike Şampiyonası, name_en: World Superbike, country: WORLD, type: series, aliases: [WorldSBK, WSBK, Superbike]}
+- {id: world-supersport, sport_id: motorsport, name: Dünya Supersport Şampiyonası, name_en: World Supersport, country: WORLD, type: series, aliases: [WorldSSP, Supersport]}
+- {id: moto2, sport_id: motorsport, name: Moto2, country: WORLD, type: series, aliases: [Moto 2]}
+- {id: moto3, sport_id: motorsport, name: Moto3, country: WORLD, type: series, aliases: [Moto 3]}
+- {id: formula-2, sport_id: motorsport, name: Formula 2, country: WORLD, type: series, aliases: [F2]}
+- {id: formula-3, sport_id: motorsport, name: Formula 3, country: WORLD, type: series, aliases: [F3]}
+- {id: formula-e, sport_id: motorsport, name: Formula E, country: WORLD, type: series}
+- {id: f1-academy, sport_id: motorsport, name: F1 Academy, country: WORLD, type: series, gender: women, aliases: [F1 Akademi]}
+- {id: wrc, sport_id: motorsport, name: Dünya Ralli Şampiyonası, name_en: World Rally Championship, country: WORLD, type: series, aliases: [WRC]}
+- {id: wec, sport_id: motorsport, name: Dünya Dayanıklılık Şampiyonası, name_en: World Endurance Championship, country: WORLD, type: series, aliases: [WEC, FIA WEC]}
+- {id: nascar, sport_id: motorsport, name: NASCAR, country: US, type: series, aliases: [NASCAR Cup Series]}
+- {id: indycar, sport_id: motorsport, name: IndyCar, country: US, type: series}
+- {id: dtm, sport_id: motorsport, name: DTM, country: DE, type: series}
+
+# Schedule-only events whose competition is unknown.
 - {id: other-football, sport_id: football, name: Diğer, name_en: Other, country: WORLD, type: series}
 - {id: other-basketball, sport_id: basketball, name: Diğer, name_en: Other, country: WORLD, type: series}
 - {id: other-volleyball, sport_id: volleyball, name: Diğer, name_en: Other, country: WORLD, type: series}

@@ -1,1 +1,25 @@
+# Each rule gives an unconfirmed broadcast, for no longer than its evidence covers.
+
 - {id: super-lig-bein, competition_id: super-lig, channel_id: bein-sports, starts_on: 2024-07-01, ends_on: 2027-06-30, evidence: Press reports of the tender through 2026/27}
+- {id: tff-1-lig-bein, competition_id: tff-1-lig, channel_id: bein-sports, starts_on: 2024-07-01, ends_on: 2027-06-30, evidence: Press reports of the tender through 2026/27}
+- {id: champions-league-trt, competition_id: champions-league, channel_id: trt, starts_on: 2024-08-01, ends_on: 2027-06-30, evidence: Press reports of the contract through 2026/27}
+- {id: europa-league-trt, competition_id: europa-league, channel_id: trt, starts_on: 2024-08-01, ends_on: 2027-06-30, evidence: Press reports of the contract through 2026/27}
+- {id: conference-league-trt, competition_id: conference-league, channel_id: trt, starts_on: 2024-08-01, ends_on: 2027-06-30, evidence: Press reports of the contract through 2026/27}
+- {id: champions-league-tabii, competition_id: champions-league, channel_id: tabii, starts_on: 2024-08-01, ends_on: 2027-06-30, evidence: Press reports of the contract through 2026/27}
+- {id: europa-league-tabii, competition_id: europa-league, channel_id: tabii, starts_on: 2024-08-01, ends_on: 2027-06-30, evidence: Press reports of the contract through 2026/27}
+- {id: conference-league-tabii, competition_id: conference-league, channel_id: tabii, starts_on: 2024-08-01, ends_on: 2027-06-30, evidence: Press reports of the contract through 2026/27}
+- {id: premier-league-bein, competition_id: premier-league, channel_id: bein-sports, starts_on: 2026-08-01, ends_on: 2027-06-30, evidence: Spor Ekranı listings of autumn 2026}
+- {id: ligue-1-bein, competition_id: ligue-1, channel_id: bein-sports, starts_on: 2026-08-01, ends_on: 2027-06-30, evidence: Spor Ekranı listings of autumn 2026}
+- {id: primeira-liga-bein, competition_id: primeira-liga, channel_id: bein-sports, starts_on: 2026-08-01, ends_on: 2027-06-30, evidence: Spor Ekranı listings of autumn 2026}
+- {id: la-liga-s-sport, competition_id: la-liga, channel_id: s-sport, starts_on: 2026-08-01, ends_on: 2027-06-30, evidence: Spor Ekranı listings of autumn 2026}
+- {id: serie-a-s-sport, competition_id: serie-a, channel_id: s-sport, starts_on: 2026-08-01, ends_on: 2027-06-30, evidence: Spor Ekranı listings of autumn 2026}
+- {id: bundesliga-s-sport, competition_id: bundesliga, channel_id: s-sport, starts_on: 2026-08-01, ends_on: 2027-06-30, evidence: Spor Ekranı listings of autumn 2026}
+- {id: bundesliga-2-s-sport, competition_id: bundesliga-2, channel_id: s-sport, starts_on: 2026-08-01, ends_on: 2027-06-30, evidence: Spor Ekranı listings of autumn 2026}
+- {id: eredivisie-s-sport, competition_id: eredivisie, channel_id: s-sport, starts_on: 2026-08-01, ends_on: 2027-06-30, evidence: Spor Ekranı listings of autumn 2026}
+- {id: saudi-pro-league-s-sport, competition_id: saudi-pro-league, channel_id: s-sport, starts_on: 2026-08-01, ends_on: 2027-06-30, evidence: Spor Ekranı listings of autumn 2026}
+- {id: euroleague-s-sport, competition_id: euroleague, channel_id: s-sport, starts_on: 2026-08-01, ends_on: 2027-06-30, evidence: Spor Ekranı listings of autumn 2026}
+- {id: nfl-s-sport, competition_id: nfl, channel_id: s-sport, starts_on: 2026-09-01, ends_on: 2027-02-28, evidence: Spor Ekranı listings of autumn 2026}
+- {id: ufc-s-sport, competition_id: ufc, channel_id: s-sport, starts_on: 2026-08-01, ends_on: 2026-12-31, evidence: Spor Ekranı listings of autumn 2026}
+- {id: motogp-s-sport, competition_id: motogp, channel_id: s-sport, starts_on: 2026-08-01, ends_on: 2026-12-31, evidence: Spor Ekranı listings of autumn 2026}
+- {id: turkiye-kupasi-a-spor, competition_id: turkiye-kupasi, channel_id: a-spor, starts_on: 2025-08-01, ends_on: 2026-06-30, evidence: Press reports for 2025/26; selected matches}
+- {id: formula-1-bein, competition_id: formula-1, channel_id: bein-sports, starts_on: 2026-01-01, ends_on: 2026-12-31, evidence: Press reports for 2026}
