@@ -5,12 +5,13 @@ from contextlib import contextmanager
 
 import typer
 from pydantic import ValidationError
+from redis import RedisError
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session
 
-from naklen.core.errors import ServiceError, convert_validation_errors
+from naklen.core.errors import ConfigurationError, ServiceError, convert_validation_errors
 from naklen.core.services import Services, create_services
-from naklen.core.settings import Settings
+from naklen.core.settings import load_settings
 
 
 def exit_with_error(message: str) -> typer.Exit:
@@ -22,10 +23,9 @@ def exit_with_error(message: str) -> typer.Exit:
 def open_command_services() -> Iterator[Services]:
     """Yield the services, and report expected errors as one line with exit status 1."""
     try:
-        settings = Settings()
-    except ValidationError as error:
-        problems = (f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors())
-        raise exit_with_error("; ".join(problems)) from error
+        settings = load_settings()
+    except ConfigurationError as error:
+        raise exit_with_error(str(error)) from error
     services = create_services(settings)
     try:
         yield services
@@ -36,6 +36,8 @@ def open_command_services() -> Iterator[Services]:
         raise exit_with_error("; ".join(map(str, details))) from error
     except OperationalError as error:
         raise exit_with_error(f"PostgreSQL at DATABASE_URL failed: {error.orig}") from error
+    except RedisError as error:
+        raise exit_with_error(f"Redis at REDIS_URL failed: {error}") from error
     finally:
         services.engine.dispose()
 

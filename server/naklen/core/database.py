@@ -3,7 +3,7 @@
 from collections.abc import Callable, Collection
 from datetime import datetime
 from enum import StrEnum
-from typing import Any, ClassVar
+from typing import Any, ClassVar, TypeVar
 
 from sqlalchemy import (
     ColumnElement,
@@ -22,6 +22,8 @@ from sqlalchemy import (
 )
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import DeclarativeBase, Session
+
+from naklen.core.errors import NotFoundError
 
 JsonObject = dict[str, Any]
 AnyRow = Row[*tuple[Any, ...]]
@@ -69,3 +71,15 @@ def run_after_commit(session: Session, callback: Callable[[], object]) -> None:
 def match_any(column: SQLColumnExpression[Any], values: Collection[str]) -> ColumnElement[bool]:
     """`column IN values` with one array parameter, so the number of values is not limited."""
     return column == any_(literal(list(values), ARRAY(Text)))
+
+
+Model = TypeVar("Model", bound=Base)
+
+
+def lock_row(session: Session, model: type[Model], row_id: str) -> Model:
+    """Return the row locked for update, or raise `NotFoundError`."""
+    # FOR NO KEY UPDATE does not block the insertion of rows that refer to this one.
+    row = session.get(model, row_id, with_for_update={"key_share": True})
+    if row is None:
+        raise NotFoundError(f"{model.__name__} {row_id!r} does not exist")
+    return row

@@ -1,15 +1,14 @@
 """FastAPI dependencies shared by the routers."""
 
-import secrets
 from collections.abc import Iterator
 from typing import Annotated
 
 from fastapi import APIRouter, Depends
 from fastapi.requests import HTTPConnection
-from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from fastapi.security import HTTPBearer
 from sqlalchemy.orm import Session
 
-from naklen.core.errors import UnauthorizedError
+from naklen.core.operator_token import OPERATOR_PATH_PREFIX, check_operator_token
 from naklen.core.services import Services
 
 
@@ -32,22 +31,14 @@ DatabaseSession = Annotated[Session, Depends(get_session, scope="function")]
 operator_bearer = HTTPBearer(scheme_name="operatorToken", auto_error=False)
 
 
-async def require_operator(
-    services: AppServices,
-    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(operator_bearer)],
-) -> None:
-    expected_token = services.settings.operator_token
-    if (
-        expected_token is None
-        or credentials is None
-        or not secrets.compare_digest(
-            credentials.credentials.encode(), expected_token.get_secret_value().encode()
-        )
-    ):
-        raise UnauthorizedError("The Authorization header must carry OPERATOR_TOKEN as a bearer")
+async def require_operator(services: AppServices, connection: HTTPConnection) -> None:
+    check_operator_token(services.settings, connection.headers.get("authorization"))
 
 
 def create_operator_router() -> APIRouter:
+    """`operator_bearer` declares the token in the OpenAPI file; `require_operator` checks it."""
     return APIRouter(
-        prefix="/operator", tags=["operator"], dependencies=[Depends(require_operator)]
+        prefix=OPERATOR_PATH_PREFIX,
+        tags=["operator"],
+        dependencies=[Depends(operator_bearer), Depends(require_operator)],
     )

@@ -7,15 +7,19 @@ from typing import Any
 import structlog
 from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
+from kombu.exceptions import OperationalError as BrokerError
+from redis import RedisError
 from sqlalchemy.exc import InterfaceError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
+from starlette.middleware.body_limit import MAX_BODY_SIZE_SCOPE_KEY
 
 from naklen.core.errors import (
     ErrorBody,
     ErrorResponse,
     InvalidInputError,
     ServiceError,
+    TooLargeError,
     UnavailableError,
     convert_validation_errors,
 )
@@ -51,7 +55,10 @@ def add_error_handlers(app: FastAPI) -> None:
         return render_service_error(InvalidInputError.from_details(details))
 
     @app.exception_handler(HTTPException)
-    async def handle_http_error(_request: Request, error: HTTPException) -> Response:
+    async def handle_http_error(request: Request, error: HTTPException) -> Response:
+        if error.status_code == HTTPStatus.REQUEST_ENTITY_TOO_LARGE:
+            max_bytes = request.scope[MAX_BODY_SIZE_SCOPE_KEY]
+            return render_service_error(TooLargeError.from_limit("The request body", max_bytes))
         code = HTTPStatus(error.status_code).name.lower()
         body = ErrorBody(code=code, message=error.detail, details=[])
         return render_error(error.status_code, body, error.headers)
@@ -62,6 +69,12 @@ def add_error_handlers(app: FastAPI) -> None:
     async def handle_database_error(_request: Request, error: Exception) -> Response:
         logger.warning("database_unavailable", error_type=type(error).__name__)
         return render_service_error(UnavailableError("The database is unavailable; retry later"))
+
+    @app.exception_handler(RedisError)
+    @app.exception_handler(BrokerError)
+    async def handle_redis_error(_request: Request, error: Exception) -> Response:
+        logger.warning("redis_unavailable", error_type=type(error).__name__)
+        return render_service_error(UnavailableError("Redis is unavailable; retry later"))
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_request: Request, _error: Exception) -> Response:

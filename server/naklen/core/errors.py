@@ -28,6 +28,10 @@ class ErrorResponse(Schema):
     error: ErrorBody
 
 
+class ConfigurationError(RuntimeError):
+    """An environment variable is missing or invalid, so the process cannot start."""
+
+
 class ServiceError(Exception):
     status_code = 500
     code = "internal_error"
@@ -66,9 +70,18 @@ class NotFoundError(ServiceError):
     code = "not_found"
 
 
+class ConflictError(ServiceError):
+    status_code = 409
+    code = "conflict"
+
+
 class TooLargeError(ServiceError):
     status_code = 413
     code = "too_large"
+
+    @classmethod
+    def from_limit(cls, subject: str, max_bytes: int) -> "TooLargeError":
+        return cls(f"{subject} exceeds the limit of {max_bytes / 1024**2:g} MiB")
 
 
 class RateLimitedError(ServiceError):

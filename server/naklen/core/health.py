@@ -2,11 +2,12 @@
 
 from typing import Literal
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends
 from redis import RedisError
 from sqlalchemy import select
 
 from naklen.core.dependencies import AppServices, DatabaseSession
+from naklen.core.rate_limit import check_general_rate
 from naklen.core.schemas import Schema
 
 router = APIRouter(tags=["health"])
@@ -17,7 +18,7 @@ class Health(Schema):
     is_demo: bool
 
 
-@router.get("/health")
+@router.get("/health", dependencies=[Depends(check_general_rate)])
 def get_health(services: AppServices, session: DatabaseSession) -> Health:
     """Answers 503 without PostgreSQL, and `degraded` without Redis."""
     session.execute(select(1))

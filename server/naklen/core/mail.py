@@ -2,6 +2,7 @@
 
 import asyncio
 from email.message import EmailMessage
+from email.utils import formatdate, make_msgid
 from urllib.parse import unquote, urlsplit
 
 import aiosmtplib
@@ -23,19 +24,24 @@ def send_mail(settings: Settings, recipient: str, subject: str, text: str) -> No
     message["From"] = settings.mail_sender
     message["To"] = recipient
     message["Subject"] = subject
+    message["Date"] = formatdate()
+    message["Message-ID"] = make_msgid(domain=message["From"].addresses[0].domain)
     message.set_content(text)
     url = urlsplit(settings.smtp_url.get_secret_value())
     uses_implicit_tls = url.scheme == "smtps"
-    asyncio.run(
-        aiosmtplib.send(
-            message,
-            hostname=url.hostname,
-            port=url.port,
-            username=unquote(url.username) if url.username else None,
-            password=unquote(url.password) if url.password else None,
-            use_tls=uses_implicit_tls,
-            # Credentials are never sent in clear text.
-            start_tls=True if url.username and not uses_implicit_tls else None,
-            timeout=SMTP_TIMEOUT_SECONDS,
-        )
+    delivery = aiosmtplib.send(
+        message,
+        hostname=url.hostname,
+        port=url.port,
+        username=unquote(url.username) if url.username else None,
+        password=unquote(url.password) if url.password else None,
+        use_tls=uses_implicit_tls,
+        # Credentials are never sent in clear text.
+        start_tls=True if url.username and not uses_implicit_tls else None,
+        timeout=SMTP_TIMEOUT_SECONDS,
     )
+    try:
+        asyncio.run(delivery)
+    except (aiosmtplib.SMTPException, OSError) as error:
+        # The server's reply may quote the recipient, so only the error's type is reported.
+        raise UnavailableError(f"The server at SMTP_URL failed: {type(error).__name__}") from None

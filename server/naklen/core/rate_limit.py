@@ -23,17 +23,25 @@ def get_client_key(host: str) -> str:
     return str(address.ipv4_mapped or network)
 
 
+def count_request(connection: HTTPConnection, name: str, rate: str) -> None:
+    counter: RateCounter = connection.app.state.rate_counter
+    host = connection.client.host if connection.client else "unknown"
+    counter.count_request(parse(rate), name, get_client_key(host))
+
+
 def limit_rate(name: str, rate: str) -> Callable[[HTTPConnection], None]:
     """Return a dependency that answers 429 past `rate`; routes with one `name` share a count.
 
-    Use it as `dependencies=[Depends(limit_rate("sign-in", "10/minute"))]`.
+    Use it as `dependencies=[Depends(limit_rate("sign-in", "10/minute"))]`. FastAPI runs a
+    synchronous dependency in its thread pool, so Redis never blocks the event loop.
     """
-    parsed_rate = parse(rate)
 
-    # FastAPI runs a synchronous dependency in its thread pool, off the event loop.
     def check_rate(connection: HTTPConnection) -> None:
-        counter: RateCounter = connection.app.state.rate_counter
-        host = connection.client.host if connection.client else "unknown"
-        counter.count_request(parsed_rate, name, get_client_key(host))
+        count_request(connection, name, rate)
 
     return check_rate
+
+
+def check_general_rate(connection: HTTPConnection) -> None:
+    """The dependency that applies REQUEST_RATE_LIMIT to a route with no cached response."""
+    count_request(connection, "general", connection.app.state.services.settings.request_rate_limit)

@@ -2,8 +2,22 @@
 
 from typing import Annotated
 
-from pydantic import BaseModel, Field, HttpUrl, SecretStr
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from limits import parse
+from pydantic import AfterValidator, BaseModel, Field, HttpUrl, SecretStr, ValidationError
+from pydantic_settings import BaseSettings, SettingsConfigDict, SettingsError
+
+from naklen.core.errors import ConfigurationError
+
+
+def validate_rate(rate: str) -> str:
+    parse(rate)
+    return rate
+
+
+def validate_session_secret(secret: SecretStr) -> SecretStr:
+    if len(secret) < 32:
+        raise ValueError("must be a random value of 32 or more characters")
+    return secret
 
 
 class OpenfootballSource(BaseModel):
@@ -19,10 +33,12 @@ class Settings(BaseSettings):
     database_url: str = Field(pattern=r"^postgres(ql)?://")
     redis_url: str = Field(pattern=r"^(rediss?|unix)://")
     # Only the API signs sessions, so the CLI and the worker start without it.
-    session_secret: Annotated[SecretStr, Field(min_length=32)] | None = None
+    session_secret: Annotated[SecretStr, AfterValidator(validate_session_secret)] | None = None
     # Prefix of every Redis key and channel; pub/sub ignores the Redis database number.
     deployment_name: str = "naklen"
     operator_token: SecretStr | None = None
+    # Per client address. Mobile carriers put many subscribers behind one address.
+    request_rate_limit: Annotated[str, AfterValidator(validate_rate)] = "6000/minute"
 
     feed_urls: list[HttpUrl] = []
     feed_interval_seconds: float = Field(default=5, gt=0)
@@ -44,3 +60,18 @@ class Settings(BaseSettings):
 
     push_gateway_url: HttpUrl | None = None
     ios_bundle_id: str = "com.naklen.app"
+
+
+def load_settings() -> Settings:
+    """Read the environment. An error names each invalid variable, never its value."""
+    try:
+        return Settings()
+    except ValidationError as error:
+        problems = (
+            f"{'.'.join(map(str, item['loc'])).upper()}: "
+            + item["msg"].removeprefix("Value error, ")
+            for item in error.errors()
+        )
+        raise ConfigurationError("; ".join(problems)) from error
+    except SettingsError as error:
+        raise ConfigurationError(f"{error}: a list must be written as JSON") from error
