@@ -31,7 +31,8 @@ class Services:
     @contextmanager
     def begin_transaction(self) -> Iterator[Session]:
         """Yield a session, commit it, then announce the changes that it recorded."""
-        with Session(self.engine, expire_on_commit=False) as session:
+        info = {"settings": self.settings}
+        with Session(self.engine, expire_on_commit=False, info=info) as session:
             with session.begin():
                 yield session
                 changes = collect_changes(session)
