@@ -1,0 +1,60 @@
+"""Team search over the folded aliases. Every condition can use their trigram index."""
+
+from typing import Any
+
+from sqlalchemy import ColumnElement, Select, and_, case, func, or_, select
+from sqlalchemy.orm import Session
+
+from naklen.catalog.models import Team, TeamAlias
+from naklen.catalog.schemas import TeamSummary
+from naklen.catalog.sports import SportId
+from naklen.search.popularity import POPULARITY_ORDER
+
+MAX_TEAM_COUNT = 20
+MIN_INFIX_LENGTH = 3
+
+
+def match_word_prefix(word: str) -> ColumnElement[bool]:
+    return or_(TeamAlias.key.like(f"{word}%"), TeamAlias.key.like(f"% {word}%"))
+
+
+def match_word(word: str) -> ColumnElement[bool]:
+    if len(word) < MIN_INFIX_LENGTH:
+        return match_word_prefix(word)
+    return TeamAlias.key.like(f"%{word}%")
+
+
+def find_teams(session: Session, key: str) -> list[TeamSummary]:
+    """Return exact matches of the folded `key`, then word prefixes, then infixes."""
+    words = key.split()
+    rank = case((TeamAlias.key == key, 0), (and_(*map(match_word_prefix, words)), 1), else_=2)
+    return load_ranked_teams(session, and_(*map(match_word, words)), rank)
+
+
+def find_similar_teams(session: Session, key: str) -> list[TeamSummary]:
+    """Return the teams with an alias, or a part of one, that `key` may be a misspelling of."""
+    is_similar = or_(TeamAlias.key.bool_op("%")(key), TeamAlias.key.bool_op("%>")(key))
+    return load_ranked_teams(session, is_similar, -func.word_similarity(key, TeamAlias.key))
+
+
+def list_popular_teams(session: Session, sport_id: SportId | None) -> list[TeamSummary]:
+    query = select(Team.__table__)
+    return load_teams(session, query.where(Team.sport_id == sport_id) if sport_id else query)
+
+
+def load_ranked_teams(
+    session: Session, condition: ColumnElement[bool], rank: ColumnElement[Any]
+) -> list[TeamSummary]:
+    matches = (
+        select(TeamAlias.team_id, func.min(rank).label("rank"))
+        .where(condition)
+        .group_by(TeamAlias.team_id)
+        .subquery()
+    )
+    query = select(Team.__table__).join(matches, matches.c.team_id == Team.id)
+    return load_teams(session, query.order_by(matches.c.rank))
+
+
+def load_teams(session: Session, query: Select[Any]) -> list[TeamSummary]:
+    rows = session.execute(query.order_by(*POPULARITY_ORDER).limit(MAX_TEAM_COUNT))
+    return [TeamSummary.model_validate(row) for row in rows]
