@@ -4,7 +4,7 @@ from collections.abc import Iterable, Iterator, Mapping
 from dataclasses import dataclass
 from typing import TypeVar
 
-from pydantic import ValidationError
+from pydantic import BaseModel, ValidationError
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
@@ -13,13 +13,12 @@ from naklen.catalog.seasons import ensure_seasons, get_season_id
 from naklen.catalog.sports import SportId
 from naklen.catalog.team_resolver import TeamReference, TeamResolver
 from naklen.core.errors import InvalidInputError, convert_validation_errors, create_field_error
-from naklen.core.schemas import Schema
 from naklen.core.text import fold_text
 from naklen.events.parts import SessionResult
 from naklen.ingestion.feed import FeedDocument, FeedEvent
 from naklen.ingestion.report import IngestionReport
 
-Record = TypeVar("Record", bound=Schema)
+Record = TypeVar("Record", bound=BaseModel)
 
 
 @dataclass(frozen=True)

@@ -1,6 +1,7 @@
 """The one ingestion function, through which every source's data passes."""
 
 from datetime import datetime
+from typing import IO
 
 from sqlalchemy.orm import Session
 
@@ -15,11 +16,16 @@ from naklen.events.models import Event
 from naklen.ingestion.columns import compute_columns
 from naklen.ingestion.feed import FeedDocument
 from naklen.ingestion.identity import EventIndex
+from naklen.ingestion.json_files import read_json
 from naklen.ingestion.records import ResolvedRecord, resolve_records
 from naklen.ingestion.report import IngestionReport
 from naklen.ingestion.rules import is_record_applicable
 from naklen.ingestion.standings import store_standings
 from naklen.live.changes import increment_revisions, record_event_changes
+
+
+def import_feed(session: Session, file: IO[bytes]) -> IngestionReport:
+    return ingest_feed(session, FeedDocument.model_validate(read_json(file)))
 
 
 def ingest_feed(
