@@ -4,6 +4,7 @@ import pytest
 
 from naklen.catalog import files
 from naklen.catalog.sports import SportId
+from naklen.catalog.team_resolver import create_team_id
 from naklen.core.text import fold_text
 
 
@@ -63,3 +64,21 @@ def test_white_text_is_readable_on_every_channel_color():
 
 def test_channel_short_name_fits_a_chip():
     assert [item.id for item in files.read_channels() if len(item.short_name) > 10] == []
+
+
+def test_team_name_identifies_one_team_of_its_sport_and_gender():
+    keys = [
+        (team.sport_id, team.gender, key)
+        for team in files.read_teams()
+        for key in fold_names(team.name, team.name_en, team.short_name, *team.aliases)
+    ]
+
+    assert list_duplicates(keys) == []
+
+
+def test_team_id_is_the_one_that_ingestion_would_create():
+    teams = files.read_teams()
+
+    assert [team.id for team in teams] == [
+        create_team_id(team.name, team.sport_id, team.gender) for team in teams
+    ]

@@ -1,4 +1,54 @@
-- {id: galatasaray, name: Galatasaray, abbreviation: GS, country_code: TR, colors: ["#A90432", "#FDB912"], aliases: [Cimbom, GS]}
-- {id: fenerbahce, name: Fenerbahçe, abbreviation: FB, country_code: TR, colors: ["#163962", "#FFED00"], aliases: [FB]}
-- {id: besiktas, name: Beşiktaş, abbreviation: BJK, country_code: TR, colors: ["#111111", "#FFFFFF"], aliases: [BJK]}
-- {id: trabzonspor, name: Trabzonspor, abbreviation: TS, country_code: TR, colors: ["#7A1433", "#6CB7E6"]}
+# Turkish clubs.
+
+- {id: galatasaray, name: Galatasaray, abbreviation: GS, country_code: TR, colors: ["#A90432", "#FDB912"], aliases: [Cimbom, Cim Bom, GS, G.Saray, Aslan]}
+- {id: fenerbahce, name: Fenerbahçe, abbreviation: FB, country_code: TR, colors: ["#163962", "#FFED00"], aliases: [FB, Fener, F.Bahçe, Kanarya, Sarı Kanarya]}
+- {id: besiktas, name: Beşiktaş, abbreviation: BJK, country_code: TR, colors: ["#111111", "#FFFFFF"], aliases: [BJK, Kartal, Kara Kartal]}
+- {id: trabzonspor, name: Trabzonspor, abbreviation: TS, country_code: TR, colors: ["#7A1433", "#6CB7E6"], aliases: [TS, Trabzon, Karadeniz Fırtınası]}
+- {id: basaksehir, name: Başakşehir, abbreviation: BŞK, country_code: TR, colors: ["#F26522", "#14284B"], aliases: [İstanbul Başakşehir, RAMS Başakşehir, Medipol Başakşehir, İBFK]}
+- {id: samsunspor, name: Samsunspor, abbreviation: SAM, country_code: TR, colors: ["#D2122E", "#FFFFFF"], aliases: [Samsun]}
+- {id: goztepe, name: Göztepe, abbreviation: GÖZ, country_code: TR, colors: ["#FFD200", "#D2122E"], aliases: [Göz Göz]}
+- {id: konyaspor, name: Konyaspor, abbreviation: KON, country_code: TR, colors: ["#00843D", "#FFFFFF"], aliases: [Atiker Konyaspor, Tümosan Konyaspor, Konya]}
+- {id: caykur-rizespor, name: Çaykur Rizespor, short_name: Rizespor, abbreviation: RİZ, country_code: TR, colors: ["#00875A", "#0B4EA2"], aliases: [Ç. Rizespor, Ç. Rize, Rize]}
+- {id: alanyaspor, name: Alanyaspor, abbreviation: ALN, country_code: TR, colors: ["#F47920", "#00843D"], aliases: [Corendon Alanyaspor, Alanya]}
+- {id: gaziantep-fk, name: Gaziantep FK, short_name: Gaziantep, abbreviation: GFK, country_code: TR, colors: ["#D2122E", "#111111"], aliases: [Gazişehir Gaziantep FK, Gazişehir Gaziantep]}
+- {id: kasimpasa, name: Kasımpaşa, abbreviation: KAS, country_code: TR, colors: ["#14284B", "#FFFFFF"]}
+- {id: eyupspor, name: Eyüpspor, abbreviation: EYP, country_code: TR, colors: ["#5B2C86", "#FFD200"], aliases: [ikas Eyüpspor]}
+- {id: kocaelispor, name: Kocaelispor, abbreviation: KOC, country_code: TR, colors: ["#00843D", "#111111"], aliases: [Kocaeli]}
+- {id: genclerbirligi, name: Gençlerbirliği, abbreviation: GB, country_code: TR, colors: ["#D2122E", "#111111"], aliases: [G.Birliği, Natura Dünyası Gençlerbirliği]}
+- {id: erzurumspor, name: Erzurumspor, abbreviation: ERZ, country_code: TR, colors: ["#0B4EA2", "#FFFFFF"], aliases: [BB Erzurumspor, Büyükşehir Belediye Erzurumspor, Erzurum]}
+- {id: amedspor, name: Amedspor, abbreviation: AMD, country_code: TR, colors: ["#00843D", "#D2122E"], aliases: [Amed, Amed SF, Amed Sportif, Amed Sportif Faaliyetler]}
+- {id: corum-fk, name: Çorum FK, short_name: Çorum, abbreviation: ÇOR, country_code: TR, colors: ["#D2122E", "#111111"], aliases: [Arca Çorum FK, Çorumspor]}
+- {id: antalyaspor, name: Antalyaspor, abbreviation: ANT, country_code: TR, colors: ["#D2122E", "#FFFFFF"], aliases: [Antalya]}
+- {id: kayserispor, name: Kayserispor, abbreviation: KAY, country_code: TR, colors: ["#FFD200", "#D2122E"], aliases: [Kayseri]}
+- {id: fatih-karagumruk, name: Fatih Karagümrük, short_name: Karagümrük, abbreviation: FKG, country_code: TR, colors: ["#D2122E", "#111111"], aliases: [F. Karagümrük]}
+- {id: sivasspor, name: Sivasspor, abbreviation: SİV, country_code: TR, colors: ["#D2122E", "#FFFFFF"], aliases: [Sivas]}
+- {id: adana-demirspor, name: Adana Demirspor, short_name: Adana Demir, abbreviation: ADS, country_code: TR, colors: ["#14284B", "#6CABDD"], aliases: [A. Demirspor, ADS]}
+- {id: hatayspor, name: Hatayspor, abbreviation: HAT, country_code: TR, colors: ["#7A1433", "#FFFFFF"], aliases: [Hatay]}
+- {id: bodrum-fk, name: Bodrum FK, abbreviation: BOD, country_code: TR, colors: ["#00843D", "#FFFFFF"], aliases: [Bodrumspor, Sipay Bodrum FK]}
+- {id: ankaragucu, name: Ankaragücü, abbreviation: AG, country_code: TR, colors: ["#FFD200", "#14284B"], aliases: [MKE Ankaragücü]}
+- {id: bursaspor, name: Bursaspor, abbreviation: BUR, country_code: TR, colors: ["#00843D", "#FFFFFF"], aliases: [Timsah]}
+- {id: denizlispor, name: Denizlispor, abbreviation: DEN, country_code: TR, colors: ["#00843D", "#111111"]}
+- {id: yeni-malatyaspor, name: Yeni Malatyaspor, short_name: Y. Malatya, abbreviation: YMS, country_code: TR, colors: ["#FFD200", "#111111"]}
+- {id: akhisarspor, name: Akhisarspor, abbreviation: AKH, country_code: TR, colors: ["#00843D", "#111111"], aliases: [Akhisar Belediyespor]}
+- {id: boluspor, name: Boluspor, abbreviation: BOL, country_code: TR, colors: ["#D2122E", "#FFFFFF"]}
+- {id: bandirmaspor, name: Bandırmaspor, abbreviation: BAN, country_code: TR, colors: ["#7A1433", "#FFFFFF"]}
+- {id: esenler-erokspor, name: Esenler Erokspor, short_name: Erokspor, abbreviation: ERK, country_code: TR, colors: ["#00843D", "#FFD200"]}
+- {id: igdir-fk, name: Iğdır FK, abbreviation: IĞD, country_code: TR, colors: ["#00843D", "#FFFFFF"], aliases: [Iğdırspor]}
+- {id: istanbulspor, name: İstanbulspor, abbreviation: İST, country_code: TR, colors: ["#FFD200", "#111111"]}
+- {id: ankara-keciorengucu, name: Ankara Keçiörengücü, short_name: Keçiörengücü, abbreviation: KEÇ, country_code: TR, colors: ["#5B2C86", "#FFFFFF"]}
+- {id: manisa-fk, name: Manisa FK, abbreviation: MAN, country_code: TR, colors: ["#111111", "#FFFFFF"]}
+- {id: pendikspor, name: Pendikspor, abbreviation: PEN, country_code: TR, colors: ["#D2122E", "#FFFFFF"]}
+- {id: sakaryaspor, name: Sakaryaspor, abbreviation: SAK, country_code: TR, colors: ["#00843D", "#111111"]}
+- {id: sariyer, name: Sarıyer, abbreviation: SAR, country_code: TR, colors: ["#14284B", "#FFFFFF"]}
+- {id: umraniyespor, name: Ümraniyespor, abbreviation: ÜMR, country_code: TR, colors: ["#D2122E", "#FFFFFF"]}
+- {id: vanspor, name: Vanspor, abbreviation: VAN, country_code: TR, colors: ["#D2122E", "#111111"]}
+- {id: serikspor, name: Serikspor, abbreviation: SER, country_code: TR, colors: ["#00843D", "#FFFFFF"], aliases: [Serik Belediyespor, Serik Bld.]}
+- {id: batman-petrolspor, name: Batman Petrolspor, short_name: Batman Petrol, abbreviation: BAT, country_code: TR, colors: ["#D2122E", "#FFFFFF"]}
+- {id: muglaspor, name: Muğlaspor, abbreviation: MUĞ, country_code: TR, colors: ["#00843D", "#FFFFFF"]}
+- {id: mardin-1969, name: Mardin 1969, abbreviation: MAR, country_code: TR, colors: ["#D2122E", "#14284B"], aliases: [Mardin 1969 Spor]}
+- {id: adanaspor, name: Adanaspor, abbreviation: ADA, country_code: TR, colors: ["#F47920", "#FFFFFF"]}
+- {id: altay, name: Altay, abbreviation: ALT, country_code: TR, colors: ["#111111", "#FFFFFF"]}
+- {id: eskisehirspor, name: Eskişehirspor, abbreviation: ESK, country_code: TR, colors: ["#111111", "#D2122E"], aliases: [Es Es]}
+- {id: giresunspor, name: Giresunspor, abbreviation: GİR, country_code: TR, colors: ["#00843D", "#FFFFFF"]}
+- {id: karsiyaka, name: Karşıyaka, abbreviation: KSK, country_code: TR, colors: ["#00843D", "#D2122E"], aliases: [Kaf Kaf]}
+- {id: sanliurfaspor, name: Şanlıurfaspor, abbreviation: URF, country_code: TR, colors: ["#FFD200", "#00843D"]}

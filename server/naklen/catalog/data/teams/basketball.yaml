@@ -1,0 +1,38 @@
+# Turkish and EuroLeague clubs.
+
+- {id: fenerbahce-basketball, sport_id: basketball, name: Fenerbahçe, abbreviation: FB, country_code: TR, colors: ["#163962", "#FFED00"], aliases: [Fenerbahçe Beko, FB]}
+- {id: anadolu-efes-basketball, sport_id: basketball, name: Anadolu Efes, abbreviation: EFS, country_code: TR, colors: ["#14284B", "#6CABDD"], aliases: [Efes, A. Efes]}
+- {id: besiktas-basketball, sport_id: basketball, name: Beşiktaş, abbreviation: BJK, country_code: TR, colors: ["#111111", "#FFFFFF"], aliases: [Beşiktaş GAİN, BJK]}
+- {id: galatasaray-basketball, sport_id: basketball, name: Galatasaray, abbreviation: GS, country_code: TR, colors: ["#A90432", "#FDB912"], aliases: [Galatasaray MCT Technic, GS]}
+- {id: turk-telekom-basketball, sport_id: basketball, name: Türk Telekom, abbreviation: TT, country_code: TR, colors: ["#00A3A1", "#FFFFFF"]}
+- {id: bahcesehir-koleji-basketball, sport_id: basketball, name: Bahçeşehir Koleji, short_name: Bahçeşehir, abbreviation: BAH, country_code: TR, colors: ["#14284B", "#D2122E"], aliases: [Bahçeşehir Klj]}
+- {id: tofas-basketball, sport_id: basketball, name: Tofaş, abbreviation: TOF, country_code: TR, colors: ["#0B4EA2", "#00843D"]}
+- {id: karsiyaka-basketball, sport_id: basketball, name: Karşıyaka, abbreviation: KSK, country_code: TR, colors: ["#00843D", "#D2122E"], aliases: [Pınar Karşıyaka]}
+- {id: trabzonspor-basketball, sport_id: basketball, name: Trabzonspor, abbreviation: TS, country_code: TR, colors: ["#7A1433", "#6CB7E6"]}
+- {id: bursaspor-basketball, sport_id: basketball, name: Bursaspor, abbreviation: BUR, country_code: TR, colors: ["#00843D", "#FFFFFF"], aliases: [Bursaspor Basketbol]}
+- {id: petkimspor-basketball, sport_id: basketball, name: Petkimspor, abbreviation: PET, country_code: TR, colors: ["#14284B", "#00A3A1"], aliases: [Aliağa Petkimspor]}
+- {id: esenler-erokspor-basketball, sport_id: basketball, name: Esenler Erokspor, short_name: Erokspor, abbreviation: ERK, country_code: TR, colors: ["#00843D", "#FFD200"]}
+- {id: manisa-basket-basketball, sport_id: basketball, name: Manisa Basket, abbreviation: MAN, country_code: TR, colors: ["#00843D", "#111111"], aliases: [Manisa BB]}
+- {id: merkezefendi-basketball, sport_id: basketball, name: Merkezefendi, abbreviation: MER, country_code: TR, colors: ["#00843D", "#111111"], aliases: [Merkezefendi Belediyesi, Yukatel Merkezefendi, Denizli Basket]}
+- {id: mersin-spor-basketball, sport_id: basketball, name: Mersin Spor, abbreviation: MSK, country_code: TR, colors: ["#14284B", "#F47920"], aliases: [Mersin MSK]}
+- {id: buyukcekmece-basketball, sport_id: basketball, name: Büyükçekmece, abbreviation: BÇB, country_code: TR, colors: ["#0B4EA2", "#FFFFFF"], aliases: [ONVO Büyükçekmece]}
+- {id: darussafaka-basketball, sport_id: basketball, name: Darüşşafaka, abbreviation: DAÇ, country_code: TR, colors: ["#00843D", "#111111"], aliases: [Daçka]}
+- {id: cayirova-belediyesi-basketball, sport_id: basketball, name: Çayırova Belediyesi, short_name: Çayırova, abbreviation: ÇAY, country_code: TR, colors: ["#00843D", "#FFFFFF"], aliases: [Çayırova Bld.]}
+- {id: real-madrid-basketball, sport_id: basketball, name: Real Madrid, abbreviation: RMA, country_code: ES, colors: ["#FFFFFF", "#00529F"]}
+- {id: barcelona-basketball, sport_id: basketball, name: Barcelona, abbreviation: BAR, country_code: ES, colors: ["#004D98", "#A50044"], aliases: [Barça]}
+- {id: baskonia-basketball, sport_id: basketball, name: Baskonia, abbreviation: BKN, country_code: ES, colors: ["#14284B", "#D2122E"], aliases: [Kosner Baskonia]}
+- {id: valencia-basketball, sport_id: basketball, name: Valencia, abbreviation: VAL, country_code: ES, colors: ["#F47920", "#111111"], aliases: [Valencia Basket]}
+- {id: olympiakos-basketball, sport_id: basketball, name: Olympiakos, name_en: Olympiacos, abbreviation: OLY, country_code: GR, colors: ["#D2122E", "#FFFFFF"], aliases: [Olympiacos Piraeus]}
+- {id: panathinaikos-basketball, sport_id: basketball, name: Panathinaikos, abbreviation: PAO, country_code: GR, colors: ["#00843D", "#FFFFFF"], aliases: [Panathinaikos AKTOR]}
+- {id: olimpia-milano-basketball, sport_id: basketball, name: Olimpia Milano, abbreviation: MIL, country_code: IT, colors: ["#D2122E", "#FFFFFF"], aliases: [Milan, Milano, Armani Milano, EA7 Emporio Armani Milan]}
+- {id: virtus-bologna-basketball, sport_id: basketball, name: Virtus Bologna, abbreviation: VIR, country_code: IT, colors: ["#111111", "#FFFFFF"], aliases: [Bologna]}
+- {id: monaco-basketball, sport_id: basketball, name: Monaco, abbreviation: ASM, country_code: FR, colors: ["#E51B22", "#FFFFFF"], aliases: [AS Monaco]}
+- {id: paris-basketball, sport_id: basketball, name: Paris, abbreviation: PAR, country_code: FR, colors: ["#111111", "#D2122E"], aliases: [Paris Basketball]}
+- {id: asvel-basketball, sport_id: basketball, name: ASVEL, abbreviation: ASV, country_code: FR, colors: ["#111111", "#FFFFFF"], aliases: [LDLC ASVEL, ASVEL Villeurbanne]}
+- {id: bayern-munih-basketball, sport_id: basketball, name: Bayern Münih, name_en: Bayern Munich, abbreviation: FCB, country_code: DE, colors: ["#DC052D", "#FFFFFF"], aliases: [Bayern München]}
+- {id: kizilyildiz-basketball, sport_id: basketball, name: Kızılyıldız, name_en: Red Star Belgrade, abbreviation: CZV, country_code: RS, colors: ["#D2122E", "#FFFFFF"], aliases: [Crvena Zvezda]}
+- {id: partizan-basketball, sport_id: basketball, name: Partizan, abbreviation: PAR, country_code: RS, colors: ["#111111", "#FFFFFF"], aliases: [Partizan Belgrad]}
+- {id: zalgiris-basketball, sport_id: basketball, name: Žalgiris, abbreviation: ZAL, country_code: LT, colors: ["#00843D", "#FFFFFF"], aliases: [Žalgiris Kaunas]}
+- {id: maccabi-tel-aviv-basketball, sport_id: basketball, name: Maccabi Tel Aviv, short_name: Maccabi, abbreviation: MTA, country_code: IL, colors: ["#FFD200", "#0B4EA2"], aliases: [Maccabi Fox]}
+- {id: hapoel-tel-aviv-basketball, sport_id: basketball, name: Hapoel Tel Aviv, abbreviation: HTA, country_code: IL, colors: ["#D2122E", "#FFFFFF"]}
+- {id: dubai-basketball, sport_id: basketball, name: Dubai, abbreviation: DUB, country_code: AE, colors: ["#111111", "#C9A227"], aliases: [Dubai Basketball, Dubai Basket]}

@@ -1,0 +1,27 @@
+# English clubs.
+
+- {id: arsenal, name: Arsenal, abbreviation: ARS, country_code: GB-ENG, colors: ["#EF0107", "#FFFFFF"], aliases: [Topçular, Gunners]}
+- {id: aston-villa, name: Aston Villa, abbreviation: AVL, country_code: GB-ENG, colors: ["#670E36", "#95BFE5"]}
+- {id: bournemouth, name: Bournemouth, abbreviation: BOU, country_code: GB-ENG, colors: ["#DA291C", "#111111"]}
+- {id: brentford, name: Brentford, abbreviation: BRE, country_code: GB-ENG, colors: ["#E30613", "#FFFFFF"]}
+- {id: brighton, name: Brighton, abbreviation: BHA, country_code: GB-ENG, colors: ["#0057B8", "#FFFFFF"], aliases: [Brighton & Hove Albion, Brighton and Hove Albion]}
+- {id: burnley, name: Burnley, abbreviation: BUR, country_code: GB-ENG, colors: ["#6C1D45", "#99D6EA"]}
+- {id: chelsea, name: Chelsea, abbreviation: CHE, country_code: GB-ENG, colors: ["#034694", "#FFFFFF"]}
+- {id: coventry-city, name: Coventry City, short_name: Coventry, abbreviation: COV, country_code: GB-ENG, colors: ["#6CABDD", "#FFFFFF"]}
+- {id: crystal-palace, name: Crystal Palace, short_name: C. Palace, abbreviation: CRY, country_code: GB-ENG, colors: ["#1B458F", "#C4122E"]}
+- {id: everton, name: Everton, abbreviation: EVE, country_code: GB-ENG, colors: ["#003399", "#FFFFFF"]}
+- {id: fulham, name: Fulham, abbreviation: FUL, country_code: GB-ENG, colors: ["#111111", "#FFFFFF"]}
+- {id: hull-city, name: Hull City, abbreviation: HUL, country_code: GB-ENG, colors: ["#F5A12D", "#111111"], aliases: [Hull]}
+- {id: ipswich-town, name: Ipswich Town, short_name: Ipswich, abbreviation: IPS, country_code: GB-ENG, colors: ["#0044A9", "#FFFFFF"]}
+- {id: leeds-united, name: Leeds United, short_name: Leeds, abbreviation: LEE, country_code: GB-ENG, colors: ["#1D428A", "#FFCD00"], aliases: [Leeds Utd]}
+- {id: leicester-city, name: Leicester City, short_name: Leicester, abbreviation: LEI, country_code: GB-ENG, colors: ["#003090", "#FDBE11"]}
+- {id: liverpool, name: Liverpool, abbreviation: LIV, country_code: GB-ENG, colors: ["#C8102E", "#FFFFFF"]}
+- {id: manchester-city, name: Manchester City, short_name: Man City, abbreviation: MCI, country_code: GB-ENG, colors: ["#6CABDD", "#1C2C5B"], aliases: [M. City]}
+- {id: manchester-united, name: Manchester United, short_name: Man United, abbreviation: MUN, country_code: GB-ENG, colors: ["#DA291C", "#FBE122"], aliases: [Manchester Utd, Man Utd, M. United, ManU, Kırmızı Şeytanlar]}
+- {id: newcastle-united, name: Newcastle United, short_name: Newcastle, abbreviation: NEW, country_code: GB-ENG, colors: ["#111111", "#FFFFFF"], aliases: [Newcastle Utd]}
+- {id: nottingham-forest, name: Nottingham Forest, short_name: Nottingham, abbreviation: NFO, country_code: GB-ENG, colors: ["#DD0000", "#FFFFFF"], aliases: [N. Forest, Nottm Forest]}
+- {id: southampton, name: Southampton, abbreviation: SOU, country_code: GB-ENG, colors: ["#D71920", "#FFFFFF"]}
+- {id: sunderland, name: Sunderland, abbreviation: SUN, country_code: GB-ENG, colors: ["#EB172B", "#FFFFFF"]}
+- {id: tottenham, name: Tottenham, abbreviation: TOT, country_code: GB-ENG, colors: ["#132257", "#FFFFFF"], aliases: [Tottenham Hotspur, Spurs]}
+- {id: west-ham, name: West Ham, abbreviation: WHU, country_code: GB-ENG, colors: ["#7A263A", "#1BB1E7"], aliases: [West Ham United, West Ham Utd]}
+- {id: wolverhampton, name: Wolverhampton, short_name: Wolves, abbreviation: WOL, country_code: GB-ENG, colors: ["#FDB913", "#111111"], aliases: [Wolverhampton Wanderers]}

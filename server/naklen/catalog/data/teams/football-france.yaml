@@ -1,0 +1,22 @@
+# Clubs of the French league.
+
+- {id: paris-saint-germain, name: Paris Saint-Germain, short_name: PSG, abbreviation: PSG, country_code: FR, colors: ["#004170", "#DA291C"], aliases: [Paris SG, Paris St. Germain]}
+- {id: marsilya, name: Marsilya, name_en: Marseille, abbreviation: OM, country_code: FR, colors: ["#2FAEE0", "#FFFFFF"], aliases: [Olympique de Marseille, Olympique Marseille, Olympique Marsilya]}
+- {id: lyon, name: Lyon, abbreviation: OL, country_code: FR, colors: ["#14387F", "#DA0812"], aliases: [Olympique Lyonnais, Olympique Lyon, O. Lyon]}
+- {id: monaco, name: Monaco, abbreviation: ASM, country_code: FR, colors: ["#E51B22", "#FFFFFF"], aliases: [AS Monaco, Monako]}
+- {id: lille, name: Lille, abbreviation: LIL, country_code: FR, colors: ["#E01E13", "#14284B"], aliases: [Lille OSC, LOSC]}
+- {id: nice, name: Nice, abbreviation: NIC, country_code: FR, colors: ["#ED1C24", "#111111"], aliases: [OGC Nice]}
+- {id: lens, name: Lens, abbreviation: RCL, country_code: FR, colors: ["#FFD200", "#EC1C24"], aliases: [Racing Club de Lens, RC Lens]}
+- {id: rennes, name: Rennes, abbreviation: REN, country_code: FR, colors: ["#E13327", "#111111"], aliases: [Stade Rennais FC 1901, Stade Rennais]}
+- {id: strasbourg, name: Strasbourg, abbreviation: RCS, country_code: FR, colors: ["#009FE3", "#FFFFFF"], aliases: [RC Strasbourg Alsace, Strazburg]}
+- {id: auxerre, name: Auxerre, abbreviation: AJA, country_code: FR, colors: ["#0B4EA2", "#FFFFFF"], aliases: [AJ Auxerre]}
+- {id: angers, name: Angers, abbreviation: ANG, country_code: FR, colors: ["#111111", "#FFFFFF"], aliases: [Angers SCO]}
+- {id: troyes, name: Troyes, abbreviation: TRO, country_code: FR, colors: ["#0B4EA2", "#FFFFFF"], aliases: [ES Troyes AC]}
+- {id: lorient, name: Lorient, abbreviation: LOR, country_code: FR, colors: ["#F58113", "#111111"]}
+- {id: le-havre, name: Le Havre, abbreviation: HAC, country_code: FR, colors: ["#6CABDD", "#14284B"], aliases: [Le Havre AC]}
+- {id: le-mans, name: Le Mans, abbreviation: LEM, country_code: FR, colors: ["#D2122E", "#FFD200"]}
+- {id: paris-fc, name: Paris FC, abbreviation: PFC, country_code: FR, colors: ["#14284B", "#6CABDD"]}
+- {id: brest, name: Brest, abbreviation: BRE, country_code: FR, colors: ["#ED1C24", "#FFFFFF"], aliases: [Stade Brestois 29, Stade Brestois]}
+- {id: toulouse, name: Toulouse, abbreviation: TFC, country_code: FR, colors: ["#5B2C86", "#FFFFFF"]}
+- {id: nantes, name: Nantes, abbreviation: NAN, country_code: FR, colors: ["#FCD405", "#00843D"]}
+- {id: saint-etienne, name: Saint-Étienne, abbreviation: STE, country_code: FR, colors: ["#00843D", "#FFFFFF"], aliases: [St. Etienne, AS Saint-Étienne]}

@@ -1,0 +1,25 @@
+# Italian clubs.
+
+- {id: inter, name: Inter, abbreviation: INT, country_code: IT, colors: ["#0068A8", "#111111"], aliases: [FC Internazionale Milano, Internazionale, Inter Milan]}
+- {id: milan, name: Milan, abbreviation: MIL, country_code: IT, colors: ["#E4002B", "#111111"], aliases: [AC Milan]}
+- {id: juventus, name: Juventus, abbreviation: JUV, country_code: IT, colors: ["#111111", "#FFFFFF"], aliases: [Juve]}
+- {id: napoli, name: Napoli, abbreviation: NAP, country_code: IT, colors: ["#12A0D7", "#FFFFFF"], aliases: [SSC Napoli]}
+- {id: roma, name: Roma, abbreviation: ROM, country_code: IT, colors: ["#8E1F2F", "#F0BC42"], aliases: [AS Roma]}
+- {id: lazio, name: Lazio, abbreviation: LAZ, country_code: IT, colors: ["#87D8F7", "#14284B"], aliases: [SS Lazio]}
+- {id: atalanta, name: Atalanta, abbreviation: ATA, country_code: IT, colors: ["#1E71B8", "#111111"], aliases: [Atalanta BC]}
+- {id: fiorentina, name: Fiorentina, abbreviation: FIO, country_code: IT, colors: ["#482E92", "#FFFFFF"], aliases: [ACF Fiorentina]}
+- {id: bologna, name: Bologna, abbreviation: BOL, country_code: IT, colors: ["#A21C26", "#14284B"], aliases: [Bologna FC 1909]}
+- {id: monza, name: Monza, abbreviation: MON, country_code: IT, colors: ["#D2122E", "#FFFFFF"], aliases: [AC Monza]}
+- {id: pisa, name: Pisa, abbreviation: PIS, country_code: IT, colors: ["#14284B", "#111111"], aliases: [AC Pisa 1909]}
+- {id: cagliari, name: Cagliari, abbreviation: CAG, country_code: IT, colors: ["#A01D32", "#14284B"], aliases: [Cagliari Calcio]}
+- {id: como, name: Como, abbreviation: COM, country_code: IT, colors: ["#10416A", "#FFFFFF"], aliases: [Como 1907]}
+- {id: frosinone, name: Frosinone, abbreviation: FRO, country_code: IT, colors: ["#FFD200", "#0B4EA2"], aliases: [Frosinone Calcio]}
+- {id: genoa, name: Genoa, abbreviation: GEN, country_code: IT, colors: ["#AD1919", "#14284B"], aliases: [Genoa CFC]}
+- {id: hellas-verona, name: Hellas Verona, short_name: Verona, abbreviation: VER, country_code: IT, colors: ["#14284B", "#FFD200"]}
+- {id: parma, name: Parma, abbreviation: PAR, country_code: IT, colors: ["#FFD200", "#0B4EA2"], aliases: [Parma Calcio 1913]}
+- {id: torino, name: Torino, abbreviation: TOR, country_code: IT, colors: ["#8A1E03", "#FFFFFF"]}
+- {id: cremonese, name: Cremonese, abbreviation: CRE, country_code: IT, colors: ["#D2122E", "#8A8D8F"], aliases: [US Cremonese]}
+- {id: lecce, name: Lecce, abbreviation: LEC, country_code: IT, colors: ["#FFD200", "#D2122E"], aliases: [US Lecce]}
+- {id: sassuolo, name: Sassuolo, abbreviation: SAS, country_code: IT, colors: ["#00A752", "#111111"], aliases: [US Sassuolo Calcio]}
+- {id: udinese, name: Udinese, abbreviation: UDI, country_code: IT, colors: ["#111111", "#FFFFFF"], aliases: [Udinese Calcio]}
+- {id: venezia, name: Venezia, abbreviation: VEN, country_code: IT, colors: ["#111111", "#F47920"]}

@@ -1,0 +1,33 @@
+# Clubs of other countries that play in Europe or appear in Turkish listings.
+
+- {id: sparta-prag, name: Sparta Prag, name_en: Sparta Prague, abbreviation: SPA, country_code: CZ, colors: ["#7A1433", "#FFFFFF"], aliases: [AC Sparta Praha, Sparta Praha]}
+- {id: slavia-prag, name: Slavia Prag, name_en: Slavia Prague, abbreviation: SLA, country_code: CZ, colors: ["#D2122E", "#FFFFFF"], aliases: [Slavia Praha]}
+- {id: young-boys, name: Young Boys, abbreviation: YB, country_code: CH, colors: ["#FFD200", "#111111"], aliases: [BSC Young Boys]}
+- {id: basel, name: Basel, abbreviation: BAS, country_code: CH, colors: ["#D2122E", "#0B4EA2"], aliases: [FC Basel 1893]}
+- {id: celtic, name: Celtic, abbreviation: CEL, country_code: GB-SCT, colors: ["#018749", "#FFFFFF"]}
+- {id: rangers, name: Rangers, abbreviation: RAN, country_code: GB-SCT, colors: ["#1B458F", "#FFFFFF"], aliases: [Glasgow Rangers]}
+- {id: club-brugge, name: Club Brugge, abbreviation: CLU, country_code: BE, colors: ["#0078BF", "#111111"], aliases: [Club Brugge KV]}
+- {id: genk, name: Genk, abbreviation: GNK, country_code: BE, colors: ["#0B4EA2", "#FFFFFF"], aliases: [KRC Genk]}
+- {id: anderlecht, name: Anderlecht, abbreviation: AND, country_code: BE, colors: ["#5B2C86", "#FFFFFF"], aliases: [RSC Anderlecht]}
+- {id: union-saint-gilloise, name: Union Saint-Gilloise, short_name: Union SG, abbreviation: USG, country_code: BE, colors: ["#FFD200", "#0B4EA2"], aliases: [Royale Union Saint-Gilloise]}
+- {id: kizilyildiz, name: Kızılyıldız, name_en: Red Star Belgrade, abbreviation: CZV, country_code: RS, colors: ["#D2122E", "#FFFFFF"], aliases: [Crvena Zvezda]}
+- {id: dinamo-zagreb, name: Dinamo Zagreb, abbreviation: DZG, country_code: HR, colors: ["#0B4EA2", "#FFFFFF"], aliases: [GNK Dinamo Zagreb]}
+- {id: salzburg, name: Salzburg, abbreviation: RBS, country_code: AT, colors: ["#D2122E", "#FFFFFF"], aliases: [Red Bull Salzburg, RB Salzburg]}
+- {id: sturm-graz, name: Sturm Graz, abbreviation: STU, country_code: AT, colors: ["#111111", "#FFFFFF"]}
+- {id: shakhtar-donetsk, name: Shakhtar Donetsk, short_name: Shakhtar, abbreviation: SHK, country_code: UA, colors: ["#F47920", "#111111"], aliases: [Şahtar Donetsk]}
+- {id: dinamo-kiev, name: Dinamo Kiev, name_en: Dynamo Kyiv, abbreviation: DYN, country_code: UA, colors: ["#0B4EA2", "#FFFFFF"], aliases: [Dynamo Kiev]}
+- {id: lokomotiv-moskova, name: Lokomotiv Moskova, name_en: Lokomotiv Moscow, short_name: Lokomotiv, abbreviation: LOK, country_code: RU, colors: ["#00843D", "#D2122E"], aliases: [Lokomotiv Moskva]}
+- {id: zenit, name: Zenit, abbreviation: ZEN, country_code: RU, colors: ["#0097DB", "#FFFFFF"], aliases: [Zenit St. Petersburg]}
+- {id: olympiakos, name: Olympiakos, name_en: Olympiacos, abbreviation: OLY, country_code: GR, colors: ["#D2122E", "#FFFFFF"], aliases: [Olympiakos Piraeus, PAE Olympiakos SFP]}
+- {id: panathinaikos, name: Panathinaikos, abbreviation: PAO, country_code: GR, colors: ["#00843D", "#FFFFFF"]}
+- {id: aek, name: AEK, abbreviation: AEK, country_code: GR, colors: ["#FFD200", "#111111"], aliases: [AEK Atina, AEK Athens]}
+- {id: paok, name: PAOK, abbreviation: PAOK, country_code: GR, colors: ["#111111", "#FFFFFF"]}
+- {id: slovan-bratislava, name: Slovan Bratislava, short_name: Slovan, abbreviation: SLO, country_code: SK, colors: ["#6CABDD", "#FFFFFF"]}
+- {id: kopenhag, name: Kopenhag, name_en: Copenhagen, abbreviation: FCK, country_code: DK, colors: ["#14284B", "#FFFFFF"], aliases: [FC København]}
+- {id: bodo-glimt, name: Bodø/Glimt, abbreviation: BOD, country_code: "NO", colors: ["#FFD200", "#111111"]}
+- {id: karabag, name: Karabağ, name_en: Qarabağ, abbreviation: QAR, country_code: AZ, colors: ["#111111", "#FFFFFF"], aliases: [Qarabağ Ağdam FK]}
+- {id: al-hilal, name: Al Hilal, abbreviation: HIL, country_code: SA, colors: ["#0B4EA2", "#FFFFFF"]}
+- {id: al-nassr, name: Al Nassr, abbreviation: NAS, country_code: SA, colors: ["#FFD200", "#0B4EA2"]}
+- {id: al-ittihad, name: Al Ittihad, abbreviation: ITT, country_code: SA, colors: ["#FFD200", "#111111"]}
+- {id: al-ahli, name: Al Ahli, abbreviation: AHL, country_code: SA, colors: ["#00843D", "#FFFFFF"]}
+- {id: inter-miami, name: Inter Miami, abbreviation: MIA, country_code: US, colors: ["#F4A6C0", "#111111"]}

@@ -1,0 +1,25 @@
+# Spanish clubs.
+
+- {id: real-madrid, name: Real Madrid, abbreviation: RMA, country_code: ES, colors: ["#FFFFFF", "#00529F"], aliases: [R. Madrid]}
+- {id: barcelona, name: Barcelona, abbreviation: BAR, country_code: ES, colors: ["#004D98", "#A50044"], aliases: [Barça, Barselona]}
+- {id: atletico-madrid, name: Atlético Madrid, short_name: Atlético, abbreviation: ATM, country_code: ES, colors: ["#CB3524", "#272E61"], aliases: [Club Atlético de Madrid, Atlético de Madrid, Atl. Madrid, A. Madrid, Atleti]}
+- {id: athletic-bilbao, name: Athletic Bilbao, short_name: Athletic, abbreviation: ATH, country_code: ES, colors: ["#EE2523", "#FFFFFF"], aliases: [Athletic Club, Ath. Bilbao, A. Bilbao]}
+- {id: osasuna, name: Osasuna, abbreviation: OSA, country_code: ES, colors: ["#D91A21", "#14284B"], aliases: [CA Osasuna]}
+- {id: alaves, name: Alavés, abbreviation: ALA, country_code: ES, colors: ["#0761AF", "#FFFFFF"], aliases: [Deportivo Alavés]}
+- {id: elche, name: Elche, abbreviation: ELC, country_code: ES, colors: ["#00843D", "#FFFFFF"]}
+- {id: getafe, name: Getafe, abbreviation: GET, country_code: ES, colors: ["#005999", "#FFFFFF"]}
+- {id: girona, name: Girona, abbreviation: GIR, country_code: ES, colors: ["#CD2534", "#FFFFFF"]}
+- {id: levante, name: Levante, abbreviation: LEV, country_code: ES, colors: ["#B4053F", "#005CA5"], aliases: [Levante UD]}
+- {id: malaga, name: Málaga, abbreviation: MAL, country_code: ES, colors: ["#0070C0", "#FFFFFF"]}
+- {id: celta-vigo, name: Celta Vigo, abbreviation: CEL, country_code: ES, colors: ["#8AC3EE", "#E5254E"], aliases: [RC Celta de Vigo, Celta de Vigo, Celta]}
+- {id: deportivo-la-coruna, name: Deportivo La Coruña, short_name: Deportivo, abbreviation: DEP, country_code: ES, colors: ["#0B4EA2", "#FFFFFF"], aliases: [RC Deportivo La Coruña, La Coruña, Depor]}
+- {id: espanyol, name: Espanyol, abbreviation: ESP, country_code: ES, colors: ["#007FC8", "#FFFFFF"], aliases: [RCD Espanyol de Barcelona, RCD Espanyol]}
+- {id: mallorca, name: Mallorca, abbreviation: MLL, country_code: ES, colors: ["#E20613", "#111111"], aliases: [RCD Mallorca, Real Mallorca]}
+- {id: rayo-vallecano, name: Rayo Vallecano, short_name: Rayo, abbreviation: RAY, country_code: ES, colors: ["#E53027", "#FFFFFF"], aliases: [Rayo Vallecano de Madrid, Vallecano]}
+- {id: real-betis, name: Real Betis, short_name: Betis, abbreviation: BET, country_code: ES, colors: ["#00954C", "#FFFFFF"], aliases: [Real Betis Balompié]}
+- {id: real-oviedo, name: Real Oviedo, short_name: Oviedo, abbreviation: OVI, country_code: ES, colors: ["#0033A0", "#FFFFFF"]}
+- {id: racing-santander, name: Racing Santander, short_name: Santander, abbreviation: RAC, country_code: ES, colors: ["#00843D", "#FFFFFF"], aliases: [Real Racing Club de Santander, Racing de Santander]}
+- {id: real-sociedad, name: Real Sociedad, short_name: Sociedad, abbreviation: RSO, country_code: ES, colors: ["#0067B1", "#FFFFFF"], aliases: [Real Sociedad de Fútbol, R. Sociedad]}
+- {id: sevilla, name: Sevilla, abbreviation: SEV, country_code: ES, colors: ["#D8091F", "#FFFFFF"]}
+- {id: valencia, name: Valencia, abbreviation: VAL, country_code: ES, colors: ["#EE7500", "#111111"], aliases: [Valensiya]}
+- {id: villarreal, name: Villarreal, abbreviation: VIL, country_code: ES, colors: ["#FFE667", "#005187"]}

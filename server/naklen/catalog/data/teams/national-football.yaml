@@ -1,0 +1,97 @@
+# National teams.
+
+- {id: turkiye, name: Türkiye, abbreviation: TUR, kind: national, country_code: TR, colors: ["#E30A17", "#FFFFFF"], aliases: [Turkey, A Milli Takım, Milli Takım, Bizim Çocuklar]}
+- {id: almanya, name: Almanya, name_en: Germany, abbreviation: GER, kind: national, country_code: DE, colors: ["#111111", "#FFFFFF"]}
+- {id: abd, name: ABD, name_en: USA, abbreviation: USA, kind: national, country_code: US, colors: ["#14284B", "#D2122E"], aliases: [United States, Amerika Birleşik Devletleri, Amerika]}
+- {id: andorra, name: Andorra, abbreviation: AND, kind: national, country_code: AD, colors: ["#0B4EA2", "#FFD200"]}
+- {id: arjantin, name: Arjantin, name_en: Argentina, abbreviation: ARG, kind: national, country_code: AR, colors: ["#6CABDD", "#FFFFFF"]}
+- {id: arnavutluk, name: Arnavutluk, name_en: Albania, abbreviation: ALB, kind: national, country_code: AL, colors: ["#D2122E", "#111111"]}
+- {id: avustralya, name: Avustralya, name_en: Australia, abbreviation: AUS, kind: national, country_code: AU, colors: ["#FFD200", "#00843D"]}
+- {id: avusturya, name: Avusturya, name_en: Austria, abbreviation: AUT, kind: national, country_code: AT, colors: ["#D2122E", "#FFFFFF"]}
+- {id: azerbaycan, name: Azerbaycan, name_en: Azerbaijan, abbreviation: AZE, kind: national, country_code: AZ, colors: ["#0B4EA2", "#D2122E"]}
+- {id: belarus, name: Belarus, abbreviation: BLR, kind: national, country_code: BY, colors: ["#D2122E", "#00843D"], aliases: [Beyaz Rusya]}
+- {id: belcika, name: Belçika, name_en: Belgium, abbreviation: BEL, kind: national, country_code: BE, colors: ["#D2122E", "#111111"]}
+- {id: bolivya, name: Bolivya, name_en: Bolivia, abbreviation: BOL, kind: national, country_code: BO, colors: ["#00843D", "#FFFFFF"]}
+- {id: bosna-hersek, name: Bosna-Hersek, name_en: Bosnia and Herzegovina, abbreviation: BIH, kind: national, country_code: BA, colors: ["#0B4EA2", "#FFD200"], aliases: [Bosnia & Herzegovina]}
+- {id: brezilya, name: Brezilya, name_en: Brazil, abbreviation: BRA, kind: national, country_code: BR, colors: ["#FFD200", "#00843D"]}
+- {id: bulgaristan, name: Bulgaristan, name_en: Bulgaria, abbreviation: BUL, kind: national, country_code: BG, colors: ["#00843D", "#D2122E"]}
+- {id: cebelitarik, name: Cebelitarık, name_en: Gibraltar, abbreviation: GIB, kind: national, country_code: GI, colors: ["#D2122E", "#FFFFFF"]}
+- {id: cezayir, name: Cezayir, name_en: Algeria, abbreviation: ALG, kind: national, country_code: DZ, colors: ["#00843D", "#FFFFFF"]}
+- {id: curacao, name: Curaçao, abbreviation: CUW, kind: national, country_code: CW, colors: ["#0B4EA2", "#FFD200"]}
+- {id: cekya, name: Çekya, name_en: Czechia, abbreviation: CZE, kind: national, country_code: CZ, colors: ["#D2122E", "#0B4EA2"], aliases: [Czech Republic, Çek Cumhuriyeti]}
+- {id: cin, name: Çin, name_en: China, abbreviation: CHN, kind: national, country_code: CN, colors: ["#D2122E", "#FFD200"]}
+- {id: danimarka, name: Danimarka, name_en: Denmark, abbreviation: DEN, kind: national, country_code: DK, colors: ["#D2122E", "#FFFFFF"]}
+- {id: demokratik-kongo, name: Demokratik Kongo, name_en: DR Congo, abbreviation: COD, kind: national, country_code: CD, colors: ["#6CABDD", "#D2122E"], aliases: [Congo DR, Kongo DC, Demokratik Kongo Cumhuriyeti]}
+- {id: ekvador, name: Ekvador, name_en: Ecuador, abbreviation: ECU, kind: national, country_code: EC, colors: ["#FFD200", "#0B4EA2"]}
+- {id: ermenistan, name: Ermenistan, name_en: Armenia, abbreviation: ARM, kind: national, country_code: AM, colors: ["#D2122E", "#0B4EA2"]}
+- {id: estonya, name: Estonya, name_en: Estonia, abbreviation: EST, kind: national, country_code: EE, colors: ["#0B4EA2", "#111111"]}
+- {id: faroe-adalari, name: Faroe Adaları, name_en: Faroe Islands, abbreviation: FRO, kind: national, country_code: FO, colors: ["#0B4EA2", "#FFFFFF"]}
+- {id: fas, name: Fas, name_en: Morocco, abbreviation: MAR, kind: national, country_code: MA, colors: ["#D2122E", "#00843D"]}
+- {id: fildisi-sahili, name: Fildişi Sahili, name_en: Ivory Coast, abbreviation: CIV, kind: national, country_code: CI, colors: ["#F47920", "#00843D"], aliases: [Côte d'Ivoire]}
+- {id: finlandiya, name: Finlandiya, name_en: Finland, abbreviation: FIN, kind: national, country_code: FI, colors: ["#0B4EA2", "#FFFFFF"]}
+- {id: fransa, name: Fransa, name_en: France, abbreviation: FRA, kind: national, country_code: FR, colors: ["#14284B", "#FFFFFF"]}
+- {id: galler, name: Galler, name_en: Wales, abbreviation: WAL, kind: national, country_code: GB-WLS, colors: ["#D2122E", "#00843D"]}
+- {id: gana, name: Gana, name_en: Ghana, abbreviation: GHA, kind: national, country_code: GH, colors: ["#D2122E", "#FFD200"]}
+- {id: guney-afrika, name: Güney Afrika, name_en: South Africa, abbreviation: RSA, kind: national, country_code: ZA, colors: ["#FFD200", "#00843D"]}
+- {id: guney-kibris, name: Güney Kıbrıs, name_en: Cyprus, abbreviation: CYP, kind: national, country_code: CY, colors: ["#0B4EA2", "#FFFFFF"]}
+- {id: guney-kore, name: Güney Kore, name_en: South Korea, abbreviation: KOR, kind: national, country_code: KR, colors: ["#D2122E", "#111111"], aliases: [Korea Republic]}
+- {id: gurcistan, name: Gürcistan, name_en: Georgia, abbreviation: GEO, kind: national, country_code: GE, colors: ["#D2122E", "#FFFFFF"]}
+- {id: haiti, name: Haiti, abbreviation: HAI, kind: national, country_code: HT, colors: ["#0B4EA2", "#D2122E"]}
+- {id: hirvatistan, name: Hırvatistan, name_en: Croatia, abbreviation: CRO, kind: national, country_code: HR, colors: ["#D2122E", "#FFFFFF"]}
+- {id: hollanda, name: Hollanda, name_en: Netherlands, abbreviation: NED, kind: national, country_code: NL, colors: ["#F47920", "#FFFFFF"]}
+- {id: irak, name: Irak, name_en: Iraq, abbreviation: IRQ, kind: national, country_code: IQ, colors: ["#00843D", "#FFFFFF"]}
+- {id: ingiltere, name: İngiltere, name_en: England, abbreviation: ENG, kind: national, country_code: GB-ENG, colors: ["#FFFFFF", "#14284B"]}
+- {id: iran, name: İran, name_en: Iran, abbreviation: IRN, kind: national, country_code: IR, colors: ["#00843D", "#D2122E"], aliases: [IR Iran]}
+- {id: irlanda, name: İrlanda, name_en: Ireland, abbreviation: IRL, kind: national, country_code: IE, colors: ["#00843D", "#FFFFFF"], aliases: [Republic of Ireland, İrlanda Cumhuriyeti]}
+- {id: iskocya, name: İskoçya, name_en: Scotland, abbreviation: SCO, kind: national, country_code: GB-SCT, colors: ["#14284B", "#FFFFFF"]}
+- {id: ispanya, name: İspanya, name_en: Spain, abbreviation: ESP, kind: national, country_code: ES, colors: ["#D2122E", "#FFD200"]}
+- {id: israil, name: İsrail, name_en: Israel, abbreviation: ISR, kind: national, country_code: IL, colors: ["#0B4EA2", "#FFFFFF"]}
+- {id: isvec, name: İsveç, name_en: Sweden, abbreviation: SWE, kind: national, country_code: SE, colors: ["#FFD200", "#0B4EA2"]}
+- {id: isvicre, name: İsviçre, name_en: Switzerland, abbreviation: SUI, kind: national, country_code: CH, colors: ["#D2122E", "#FFFFFF"]}
+- {id: italya, name: İtalya, name_en: Italy, abbreviation: ITA, kind: national, country_code: IT, colors: ["#0B4EA2", "#FFFFFF"]}
+- {id: izlanda, name: İzlanda, name_en: Iceland, abbreviation: ISL, kind: national, country_code: IS, colors: ["#0B4EA2", "#D2122E"]}
+- {id: japonya, name: Japonya, name_en: Japan, abbreviation: JPN, kind: national, country_code: JP, colors: ["#14284B", "#FFFFFF"]}
+- {id: kamerun, name: Kamerun, name_en: Cameroon, abbreviation: CMR, kind: national, country_code: CM, colors: ["#00843D", "#D2122E"]}
+- {id: kanada, name: Kanada, name_en: Canada, abbreviation: CAN, kind: national, country_code: CA, colors: ["#D2122E", "#FFFFFF"]}
+- {id: karadag, name: Karadağ, name_en: Montenegro, abbreviation: MNE, kind: national, country_code: ME, colors: ["#D2122E", "#C9A227"]}
+- {id: katar, name: Katar, name_en: Qatar, abbreviation: QAT, kind: national, country_code: QA, colors: ["#7A1433", "#FFFFFF"]}
+- {id: kazakistan, name: Kazakistan, name_en: Kazakhstan, abbreviation: KAZ, kind: national, country_code: KZ, colors: ["#6CABDD", "#FFD200"]}
+- {id: kolombiya, name: Kolombiya, name_en: Colombia, abbreviation: COL, kind: national, country_code: CO, colors: ["#FFD200", "#0B4EA2"]}
+- {id: kosova, name: Kosova, name_en: Kosovo, abbreviation: KOS, kind: national, country_code: XK, colors: ["#0B4EA2", "#FFD200"]}
+- {id: kosta-rika, name: Kosta Rika, name_en: Costa Rica, abbreviation: CRC, kind: national, country_code: CR, colors: ["#D2122E", "#0B4EA2"]}
+- {id: kuzey-irlanda, name: Kuzey İrlanda, name_en: Northern Ireland, abbreviation: NIR, kind: national, country_code: GB-NIR, colors: ["#00843D", "#FFFFFF"]}
+- {id: kuzey-makedonya, name: Kuzey Makedonya, name_en: North Macedonia, abbreviation: MKD, kind: national, country_code: MK, colors: ["#D2122E", "#FFD200"]}
+- {id: letonya, name: Letonya, name_en: Latvia, abbreviation: LVA, kind: national, country_code: LV, colors: ["#7A1433", "#FFFFFF"]}
+- {id: lihtenstayn, name: Lihtenştayn, name_en: Liechtenstein, abbreviation: LIE, kind: national, country_code: LI, colors: ["#0B4EA2", "#D2122E"]}
+- {id: litvanya, name: Litvanya, name_en: Lithuania, abbreviation: LTU, kind: national, country_code: LT, colors: ["#FFD200", "#00843D"]}
+- {id: luksemburg, name: Lüksemburg, name_en: Luxembourg, abbreviation: LUX, kind: national, country_code: LU, colors: ["#D2122E", "#6CABDD"]}
+- {id: macaristan, name: Macaristan, name_en: Hungary, abbreviation: HUN, kind: national, country_code: HU, colors: ["#D2122E", "#00843D"]}
+- {id: malta, name: Malta, abbreviation: MLT, kind: national, country_code: MT, colors: ["#D2122E", "#FFFFFF"]}
+- {id: meksika, name: Meksika, name_en: Mexico, abbreviation: MEX, kind: national, country_code: MX, colors: ["#00843D", "#D2122E"]}
+- {id: misir, name: Mısır, name_en: Egypt, abbreviation: EGY, kind: national, country_code: EG, colors: ["#D2122E", "#111111"]}
+- {id: moldova, name: Moldova, abbreviation: MDA, kind: national, country_code: MD, colors: ["#0B4EA2", "#FFD200"]}
+- {id: nijerya, name: Nijerya, name_en: Nigeria, abbreviation: NGA, kind: national, country_code: NG, colors: ["#00843D", "#FFFFFF"]}
+- {id: norvec, name: Norveç, name_en: Norway, abbreviation: NOR, kind: national, country_code: "NO", colors: ["#D2122E", "#14284B"]}
+- {id: ozbekistan, name: Özbekistan, name_en: Uzbekistan, abbreviation: UZB, kind: national, country_code: UZ, colors: ["#0B4EA2", "#FFFFFF"]}
+- {id: panama, name: Panama, abbreviation: PAN, kind: national, country_code: PA, colors: ["#D2122E", "#0B4EA2"]}
+- {id: paraguay, name: Paraguay, abbreviation: PAR, kind: national, country_code: PY, colors: ["#D2122E", "#0B4EA2"]}
+- {id: peru, name: Peru, abbreviation: PER, kind: national, country_code: PE, colors: ["#D2122E", "#FFFFFF"]}
+- {id: polonya, name: Polonya, name_en: Poland, abbreviation: POL, kind: national, country_code: PL, colors: ["#D2122E", "#FFFFFF"]}
+- {id: portekiz, name: Portekiz, name_en: Portugal, abbreviation: POR, kind: national, country_code: PT, colors: ["#D2122E", "#00843D"]}
+- {id: romanya, name: Romanya, name_en: Romania, abbreviation: ROU, kind: national, country_code: RO, colors: ["#FFD200", "#0B4EA2"]}
+- {id: rusya, name: Rusya, name_en: Russia, abbreviation: RUS, kind: national, country_code: RU, colors: ["#D2122E", "#FFFFFF"]}
+- {id: san-marino, name: San Marino, abbreviation: SMR, kind: national, country_code: SM, colors: ["#6CABDD", "#FFFFFF"]}
+- {id: senegal, name: Senegal, abbreviation: SEN, kind: national, country_code: SN, colors: ["#00843D", "#FFD200"]}
+- {id: sirbistan, name: Sırbistan, name_en: Serbia, abbreviation: SRB, kind: national, country_code: RS, colors: ["#D2122E", "#FFFFFF"]}
+- {id: slovakya, name: Slovakya, name_en: Slovakia, abbreviation: SVK, kind: national, country_code: SK, colors: ["#0B4EA2", "#FFFFFF"]}
+- {id: slovenya, name: Slovenya, name_en: Slovenia, abbreviation: SVN, kind: national, country_code: SI, colors: ["#0B4EA2", "#00843D"]}
+- {id: suudi-arabistan, name: Suudi Arabistan, name_en: Saudi Arabia, abbreviation: KSA, kind: national, country_code: SA, colors: ["#00843D", "#FFFFFF"]}
+- {id: sili, name: Şili, name_en: Chile, abbreviation: CHI, kind: national, country_code: CL, colors: ["#D2122E", "#0B4EA2"]}
+- {id: tunus, name: Tunus, name_en: Tunisia, abbreviation: TUN, kind: national, country_code: TN, colors: ["#D2122E", "#FFFFFF"]}
+- {id: ukrayna, name: Ukrayna, name_en: Ukraine, abbreviation: UKR, kind: national, country_code: UA, colors: ["#FFD200", "#0B4EA2"]}
+- {id: uruguay, name: Uruguay, abbreviation: URU, kind: national, country_code: UY, colors: ["#6CABDD", "#111111"]}
+- {id: urdun, name: Ürdün, name_en: Jordan, abbreviation: JOR, kind: national, country_code: JO, colors: ["#D2122E", "#FFFFFF"]}
+- {id: venezuela, name: Venezuela, abbreviation: VEN, kind: national, country_code: VE, colors: ["#7A1433", "#FFFFFF"]}
+- {id: yeni-zelanda, name: Yeni Zelanda, name_en: New Zealand, abbreviation: NZL, kind: national, country_code: NZ, colors: ["#111111", "#FFFFFF"]}
+- {id: yesil-burun-adalari, name: Yeşil Burun Adaları, name_en: Cape Verde, abbreviation: CPV, kind: national, country_code: CV, colors: ["#0B4EA2", "#FFFFFF"], aliases: [Cabo Verde]}
+- {id: yunanistan, name: Yunanistan, name_en: Greece, abbreviation: GRE, kind: national, country_code: GR, colors: ["#0B4EA2", "#FFFFFF"]}
