@@ -4,7 +4,8 @@ import asyncio
 import gzip
 import hashlib
 import time
-from collections.abc import Callable
+from collections import OrderedDict
+from collections.abc import Callable, Collection
 from dataclasses import dataclass
 
 from fastapi import Request, Response
@@ -14,8 +15,12 @@ from sqlalchemy.orm import Session
 
 from naklen.core.services import Services
 
-MAX_AGE_SECONDS = 0.5
-MAX_ENTRY_COUNT = 512
+# How long a body is served once a change may have outdated it. It also limits the rebuild rate.
+MAX_STALE_SECONDS = 0.85
+# How long a body is served if no change is announced; Redis pub/sub can lose a message.
+MAX_AGE_SECONDS = 10
+MAX_TOTAL_BYTES = 64 * 1024 * 1024
+ENTRY_OVERHEAD_BYTES = 2048
 
 LoadResponse = Callable[[Session], BaseModel]
 
@@ -27,24 +32,98 @@ class EncodedBody:
     etag: str
 
 
-class ResponseCache:
-    """Concurrent requests for one key await the same task, and so share one query."""
+@dataclass
+class Entry:
+    task: asyncio.Task[EncodedBody]
+    event_id: str | None
+    started_at: float
+    change_count: int
+    quarter_hour: int
+    byte_count: int = 0
 
-    def __init__(self, services: Services) -> None:
+
+def get_quarter_hour() -> int:
+    """Midnight falls on a quarter-hour in every time zone, and changes what "today" means."""
+    return int(time.time() // 900)
+
+
+class ResponseCache:
+    """A least-recently-used cache in which concurrent requests for one key share one query."""
+
+    def __init__(self, services: Services, max_total_bytes: int = MAX_TOTAL_BYTES) -> None:
         self._services = services
-        self._entries: dict[str, tuple[float, asyncio.Task[EncodedBody]]] = {}
+        self._max_total_bytes = max_total_bytes
+        self._entries: OrderedDict[str, Entry] = OrderedDict()
+        self._keys_by_event_id: dict[str, set[str]] = {}
+        self._change_count = 0
+        self.total_bytes = 0
+        # While false, any body may be outdated, so none outlives MAX_STALE_SECONDS.
+        self.is_receiving_changes = False
 
     def clear(self) -> None:
-        self._entries.clear()
+        for key in list(self._entries):
+            self._remove_entry(key)
 
-    async def get_body(self, key: str, load: LoadResponse) -> EncodedBody:
-        created_at, task = self._entries.get(key, (0.0, None))
-        if task is None or (task.done() and time.monotonic() - created_at > MAX_AGE_SECONDS):
-            task = asyncio.create_task(run_in_threadpool(self._encode_body, load))
-            if len(self._entries) >= MAX_ENTRY_COUNT:
-                del self._entries[next(iter(self._entries))]
-            self._entries[key] = (time.monotonic(), task)
-        return await asyncio.shield(task)
+    def invalidate_events(self, event_ids: Collection[str]) -> None:
+        """Remove the bodies that describe one of `event_ids`, and mark every list outdated."""
+        self._change_count += 1
+        for event_id in event_ids:
+            for key in list(self._keys_by_event_id.get(event_id, ())):
+                self._remove_entry(key)
+
+    async def get_body(
+        self, key: str, load: LoadResponse, event_id: str | None = None
+    ) -> EncodedBody:
+        requested_at = time.monotonic()
+        while (entry := self._entries.get(key)) and not self._is_fresh(entry, requested_at):
+            if entry.task.done():
+                self._remove_entry(key)
+            else:
+                # One query per key at a time, however slow the database is.
+                await asyncio.wait([entry.task])
+        entry = entry or self._add_entry(key, load, event_id)
+        self._entries.move_to_end(key)
+        return await asyncio.shield(entry.task)
+
+    def _is_fresh(self, entry: Entry, requested_at: float) -> bool:
+        is_unchanged = self.is_receiving_changes and (
+            entry.event_id is not None or entry.change_count == self._change_count
+        )
+        max_age = MAX_AGE_SECONDS if is_unchanged else MAX_STALE_SECONDS
+        return (
+            requested_at - entry.started_at < max_age and entry.quarter_hour == get_quarter_hour()
+        )
+
+    def _add_entry(self, key: str, load: LoadResponse, event_id: str | None) -> Entry:
+        task = asyncio.create_task(run_in_threadpool(self._encode_body, load))
+        entry = Entry(task, event_id, time.monotonic(), self._change_count, get_quarter_hour())
+        task.add_done_callback(lambda _task: self._finish_entry(key, entry))
+        self._entries[key] = entry
+        if event_id:
+            self._keys_by_event_id.setdefault(event_id, set()).add(key)
+        return entry
+
+    def _finish_entry(self, key: str, entry: Entry) -> None:
+        has_failed = entry.task.cancelled() or entry.task.exception() is not None
+        if self._entries.get(key) is not entry:
+            return
+        if has_failed:
+            self._remove_entry(key)
+            return
+        body = entry.task.result()
+        entry.byte_count = ENTRY_OVERHEAD_BYTES + len(key) + len(body.plain) + len(body.compressed)
+        self.total_bytes += entry.byte_count
+        while self.total_bytes > self._max_total_bytes:
+            self._remove_entry(next(iter(self._entries)))
+
+    def _remove_entry(self, key: str) -> None:
+        entry = self._entries.pop(key)
+        self.total_bytes -= entry.byte_count
+        if entry.event_id:
+            keys = self._keys_by_event_id[entry.event_id]
+            keys.remove(key)
+            if not keys:
+                del self._keys_by_event_id[entry.event_id]
 
     def _encode_body(self, load: LoadResponse) -> EncodedBody:
         with self._services.begin_transaction() as session:
@@ -53,10 +132,17 @@ class ResponseCache:
         return EncodedBody(plain, gzip.compress(plain, compresslevel=6), etag)
 
 
-async def get_cached_response(request: Request, load: LoadResponse) -> Response:
-    """Answer a public read. `load` must depend only on the request's path and query."""
+async def get_cached_response(
+    request: Request, load: LoadResponse, event_id: str | None = None
+) -> Response:
+    """Answer a public read. `load` must depend only on the request's path and query.
+
+    A response about one event passes its `event_id`: a change of that event removes the body
+    at once, and changes of other events do not outdate it.
+    """
     cache: ResponseCache = request.app.state.response_cache
-    body = await cache.get_body(f"{request.url.path}?{request.url.query}", load)
+    key = f"{request.scope['path']}?{request.scope['query_string']!r}"
+    body = await cache.get_body(key, load, event_id)
     headers = {"ETag": body.etag, "Cache-Control": "public, no-cache", "Vary": "Accept-Encoding"}
     if body.etag in request.headers.get("if-none-match", ""):
         return Response(status_code=304, headers=headers)

@@ -1,6 +1,6 @@
 """Building blocks of every event read: columns, day filters and normalized lists."""
 
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from datetime import date, timedelta
 from typing import Any
 from zoneinfo import ZoneInfo
@@ -63,7 +63,9 @@ def load_summaries(session: Session, query: Select[Any]) -> list[EventSummary]:
     return create_summaries(session, session.execute(query).all())
 
 
-def create_event_list(session: Session, events: list[EventSummary]) -> EventList:
+def create_event_list(
+    session: Session, events: list[EventSummary], extra_team_ids: Collection[str] = ()
+) -> EventList:
     """Add the teams, competitions and channels that `events` refer to."""
     team_ids = {
         team_id
@@ -78,7 +80,7 @@ def create_event_list(session: Session, events: list[EventSummary]) -> EventList
     channel_ids = {broadcast.channel_id for event in events for broadcast in event.broadcasts}
     return EventList(
         events=events,
-        teams=list_teams(session, team_ids),
+        teams=list_teams(session, team_ids.union(extra_team_ids)),
         competitions=list_competitions(session, {event.competition_id for event in events}),
         channels=list_channels(session, channel_ids),
     )

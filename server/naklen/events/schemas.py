@@ -6,7 +6,17 @@ from naklen.catalog.schemas import ChannelSummary, CompetitionSummary, TeamSumma
 from naklen.catalog.sports import SportId
 from naklen.core.schemas import Schema
 from naklen.events.enums import EventStatus, ResultType, Side
-from naklen.events.parts import Fight, Laps, PeriodScore, Score, SessionResult, TennisGame
+from naklen.events.parts import (
+    EventStat,
+    Fight,
+    Incident,
+    Laps,
+    LineupEntry,
+    PeriodScore,
+    Score,
+    SessionResult,
+    TennisGame,
+)
 
 
 class EventBroadcast(Schema):
@@ -71,3 +81,30 @@ class DayEventList(EventList):
 
 class LiveEventList(Schema):
     events: list[EventState]
+
+
+class EventFacts(EventSummary):
+    """Everything that is stored with one event, all of the same revision."""
+
+    venue_name: str | None
+    venue_city: str | None
+    referee_name: str | None
+    home_formation: str | None
+    away_formation: str | None
+    incidents: list[Incident]
+    lineups: list[LineupEntry]
+    stats: list[EventStat]
+    results: list[SessionResult]
+
+
+class EventDetail(EventFacts):
+    has_standings: bool = Field(description="Whether the event's season has a table")
+    sessions: list[EventSummary] = Field(
+        description="The race weekend's sessions by start time, including this one"
+    )
+    home_form: list[EventSummary] = Field(description="The last five results, newest first")
+    away_form: list[EventSummary]
+    meetings: list[EventSummary] = Field(description="Both sides' last five results, newest first")
+    teams: list[TeamSummary]
+    competitions: list[CompetitionSummary]
+    channels: list[ChannelSummary]

@@ -3,6 +3,7 @@
 from collections.abc import Collection
 
 import structlog
+from pydantic import Field
 from redis import Redis, RedisError
 from sqlalchemy import update
 from sqlalchemy.orm import Session
@@ -16,10 +17,15 @@ from naklen.events.schemas import EventState
 logger = structlog.get_logger()
 
 CHANGED_EVENT_IDS = "changed_event_ids"
+HAS_CATALOG_CHANGE = "has_catalog_change"
+MAX_PUSHED_EVENT_COUNT = 500
 
 
 class Changes(Schema):
-    events: list[EventState]
+    events: list[EventState] = Field(default_factory=list)
+    has_catalog_change: bool = False
+    # More than MAX_PUSHED_EVENT_COUNT events changed, and `events` lists none of them.
+    is_bulk: bool = False
 
 
 def get_changes_channel(deployment_name: str) -> str:
@@ -42,15 +48,19 @@ def increment_revisions(session: Session, event_ids: Collection[str]) -> None:
 
 def record_catalog_change(session: Session) -> None:
     """Announce a change to public data other than an event: a channel, a rule, a table."""
-    session.info.setdefault(CHANGED_EVENT_IDS, set())
+    session.info[HAS_CATALOG_CHANGE] = True
 
 
 def collect_changes(session: Session) -> Changes | None:
-    event_ids = session.info.pop(CHANGED_EVENT_IDS, None)
-    if event_ids is None:
+    event_ids = session.info.pop(CHANGED_EVENT_IDS, set())
+    has_catalog_change = session.info.pop(HAS_CATALOG_CHANGE, False)
+    if not event_ids and not has_catalog_change:
         return None
+    if len(event_ids) > MAX_PUSHED_EVENT_COUNT:
+        return Changes(is_bulk=True)
     rows = session.execute(SELECT_STATES.where(match_any(Event.id, event_ids)))
-    return Changes(events=[EventState.model_validate(row) for row in rows])
+    events = [EventState.model_validate(row) for row in rows]
+    return Changes(events=events, has_catalog_change=has_catalog_change)
 
 
 def publish_changes(redis: Redis, deployment_name: str, changes: Changes) -> None:
