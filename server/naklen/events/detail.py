@@ -11,7 +11,7 @@ from naklen.events.enums import EventStatus, ResultType
 from naklen.events.models import Event
 from naklen.events.queries import SELECT_SUMMARIES, create_event_list, load_summaries, select_fields
 from naklen.events.schemas import EventDetail, EventFacts, EventSummary
-from naklen.standings.models import FeedTable
+from naklen.standings.seasons import get_competition, list_seasons
 
 SELECT_FACTS = select_fields(EventFacts)
 PREVIOUS_RESULT_COUNT = 5
@@ -35,21 +35,22 @@ def get_event_detail(session: Session, event_id: str) -> EventDetail:
         for team_id in (result.team_id, result.constructor_id)
         if team_id
     ]
-    references = create_event_list(
-        session, [event, *sessions, *home_form, *away_form, *meetings], classified_team_ids
-    )
+    # The event's own summary comes last, so that it has the revision of its facts.
+    summaries = {item.id: item for item in [*sessions, *home_form, *away_form, *meetings, event]}
     return EventDetail(
         **dict(event),
-        has_standings=event.season_id is not None
-        and session.get(FeedTable, event.season_id) is not None,
-        sessions=sessions,
-        home_form=home_form,
-        away_form=away_form,
-        meetings=meetings,
-        teams=references.teams,
-        competitions=references.competitions,
-        channels=references.channels,
+        **dict(create_event_list(session, list(summaries.values()), classified_team_ids)),
+        has_standings=has_standings(session, event),
+        session_ids=[item.id for item in sessions],
+        home_form_ids=[item.id for item in home_form],
+        away_form_ids=[item.id for item in away_form],
+        meeting_ids=[item.id for item in meetings],
     )
+
+
+def has_standings(session: Session, event: EventSummary) -> bool:
+    seasons = list_seasons(session, get_competition(session, event.competition_id))
+    return any(season.id == event.season_id and season.has_standings for season in seasons)
 
 
 def list_weekend_sessions(session: Session, event: EventSummary) -> list[EventSummary]:

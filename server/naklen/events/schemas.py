@@ -97,14 +97,11 @@ class EventFacts(EventSummary):
     results: list[SessionResult]
 
 
-class EventDetail(EventFacts):
+class EventDetail(EventList, EventFacts):
+    """`events` holds the summaries of this event and of those that the id lists name."""
+
     has_standings: bool = Field(description="Whether the event's season has a table")
-    sessions: list[EventSummary] = Field(
-        description="The race weekend's sessions by start time, including this one"
-    )
-    home_form: list[EventSummary] = Field(description="The last five results, newest first")
-    away_form: list[EventSummary]
-    meetings: list[EventSummary] = Field(description="Both sides' last five results, newest first")
-    teams: list[TeamSummary]
-    competitions: list[CompetitionSummary]
-    channels: list[ChannelSummary]
+    session_ids: list[str] = Field(description="The race weekend by start time, this one included")
+    home_form_ids: list[str] = Field(description="The home side's last five results, newest first")
+    away_form_ids: list[str]
+    meeting_ids: list[str] = Field(description="The sides' last five meetings, newest first")
