@@ -4,9 +4,9 @@ from uuid import uuid4
 from sqlalchemy import UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from naklen.accounts.enums import Provider
+from naklen.accounts.enums import DeletionStepType, Provider
 from naklen.core.clock import get_current_time
-from naklen.core.database import Base
+from naklen.core.database import Base, JsonObject
 
 
 class User(Base):
@@ -25,3 +25,15 @@ class User(Base):
     # Kept only to revoke the Apple grant when the account is deleted.
     apple_client_id: Mapped[str | None]
     apple_refresh_token: Mapped[str | None]
+
+
+class PendingDeletionStep(Base):
+    """The Apple revocation or the confirmation mail of a deleted account, until it is done."""
+
+    __tablename__ = "pending_deletion_steps"
+
+    id: Mapped[int] = mapped_column(primary_key=True)
+    type: Mapped[DeletionStepType]
+    arguments: Mapped[JsonObject]
+    attempt_count: Mapped[int] = mapped_column(default=0)
+    next_attempt_at: Mapped[datetime] = mapped_column(default=get_current_time)

@@ -13,10 +13,10 @@ SESSION_ALGORITHM = "HS256"
 SESSION_AUDIENCE = "naklen-app"
 
 
-def get_signing_key(settings: Settings) -> str:
+def get_signing_key(settings: Settings) -> jwt.Key:
     if settings.session_secret is None:
         raise UnauthorizedError("SESSION_SECRET is not set")
-    return settings.session_secret.get_secret_value()
+    return jwt.Key.from_secret(settings.session_secret.get_secret_value(), SESSION_ALGORITHM)
 
 
 def create_session_token(settings: Settings, user_id: str) -> str:
