@@ -5,6 +5,7 @@ from pathlib import Path
 
 import typer
 
+from naklen.broadcasts.catalog_commands import commands as broadcasts_catalog_commands
 from naklen.broadcasts.commands import commands as broadcasts_commands
 from naklen.broadcasts.listings.commands import commands as listings_commands
 from naklen.catalog.commands import commands as catalog_commands
@@ -17,6 +18,7 @@ app.add_typer(catalog_commands)
 app.add_typer(ingestion_commands)
 app.add_typer(listings_commands)
 app.add_typer(broadcasts_commands)
+app.add_typer(broadcasts_catalog_commands)
 app.add_typer(standings_commands)
 app.add_typer(media_commands)
 

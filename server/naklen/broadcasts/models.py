@@ -28,6 +28,17 @@ class Broadcast(Base):
     is_free_to_air: Mapped[bool | None]
 
 
+class BroadcastRemoval(Base):
+    """A channel that the operator removed from an event; no feed, guide or rule restores it."""
+
+    __tablename__ = "broadcast_removals"
+
+    event_id: Mapped[str] = mapped_column(
+        ForeignKey("events.id", ondelete="CASCADE"), primary_key=True
+    )
+    channel_id: Mapped[str] = mapped_column(ForeignKey("channels.id"), primary_key=True)
+
+
 class RightsRule(Base):
     """A broadcaster's rights to a competition; it gives unconfirmed broadcasts."""
 

@@ -6,7 +6,7 @@ from collections.abc import Sequence
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
-from naklen.broadcasts.models import Broadcast, BroadcastSource, RightsRule
+from naklen.broadcasts.models import Broadcast, BroadcastRemoval, BroadcastSource, RightsRule
 from naklen.catalog.models import Channel
 from naklen.core.clock import ISTANBUL
 from naklen.core.database import AnyRow, match_any
@@ -41,7 +41,7 @@ SELECT_RULES = (
 def resolve_broadcasts(
     session: Session, events: Sequence[EventSummary]
 ) -> dict[str, list[EventBroadcast]]:
-    """Return the broadcasts by event id, with two queries."""
+    """Return the broadcasts by event id, with three queries."""
     listings = defaultdict(list)
     event_ids = [event.id for event in events]
     for listing in session.execute(SELECT_LISTINGS.where(match_any(Broadcast.event_id, event_ids))):
@@ -49,22 +49,35 @@ def resolve_broadcasts(
     rules = defaultdict(list)
     for rule in session.execute(SELECT_RULES):
         rules[rule.competition_id].append(rule)
+    removed_channel_ids = defaultdict(set)
+    removals = select(BroadcastRemoval.__table__).where(
+        match_any(BroadcastRemoval.event_id, event_ids)
+    )
+    for removal in session.execute(removals):
+        removed_channel_ids[removal.event_id].add(removal.channel_id)
     return {
-        event.id: select_broadcasts(event, listings[event.id], rules[event.competition_id])
+        event.id: select_broadcasts(
+            event, listings[event.id], rules[event.competition_id], removed_channel_ids[event.id]
+        )
         for event in events
     }
 
 
 def select_broadcasts(
-    event: EventSummary, listings: list[AnyRow], rules: list[AnyRow]
+    event: EventSummary, listings: list[AnyRow], rules: list[AnyRow], removed_channel_ids: set[str]
 ) -> list[EventBroadcast]:
     if event.has_no_broadcast:
         return []
-    if listings:
-        operator_listings = [row for row in listings if row.source == BroadcastSource.OPERATOR]
-        return create_broadcasts(operator_listings or listings, is_confirmed=True)
+    operator_listings = [row for row in listings if row.source == BroadcastSource.OPERATOR]
+    kept_listings = [row for row in listings if row.channel_id not in removed_channel_ids]
+    if operator_listings or kept_listings:
+        return create_broadcasts(operator_listings or kept_listings, is_confirmed=True)
     day = event.start_at.astimezone(ISTANBUL).date()
-    active_rules = [rule for rule in rules if rule.starts_on <= day <= rule.ends_on]
+    active_rules = [
+        rule
+        for rule in rules
+        if rule.starts_on <= day <= rule.ends_on and rule.channel_id not in removed_channel_ids
+    ]
     return create_broadcasts(active_rules, is_confirmed=False)
 
 

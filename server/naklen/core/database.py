@@ -23,7 +23,7 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import DeclarativeBase, Session
 
-from naklen.core.errors import NotFoundError
+from naklen.core.errors import InvalidInputError, NotFoundError
 
 JsonObject = dict[str, Any]
 AnyRow = Row[*tuple[Any, ...]]
@@ -83,3 +83,9 @@ def lock_row(session: Session, model: type[Model], row_id: str) -> Model:
     if row is None:
         raise NotFoundError(f"{model.__name__} {row_id!r} does not exist")
     return row
+
+
+def check_reference(session: Session, model: type[Base], field: str, row_id: str) -> None:
+    """Raise `InvalidInputError` for `field` unless a row of `model` has the id `row_id`."""
+    if session.get(model, row_id) is None:
+        raise InvalidInputError.from_field(field, row_id, "is not in the catalog")
