@@ -1,15 +1,48 @@
-"""Creates and migrates the development database and loads the catalog: `python -m dev.prepare`."""
+"""Creates, migrates and fills the development database: `python -m dev.prepare`."""
+
+import sys
+
+import psycopg
+import redis
+from sqlalchemy import func, select
+from sqlalchemy.orm import Session
 
 from dev.databases import prepare_database
+from dev.demo.documents import SOURCE_NAME, create_full_document
 from dev.services import create_development_services
 from naklen.catalog.loader import load_catalog
+from naklen.core.clock import get_current_time
+from naklen.events.models import Event
+from naklen.ingestion.feed import FeedDocument
+from naklen.ingestion.service import ingest_feed
+
+
+def ingest_demo_feed(session: Session) -> None:
+    previous_time = session.scalar(
+        select(func.max(Event.source_updated_at)).where(Event.source_name == SOURCE_NAME)
+    )
+    document = create_full_document(get_current_time(), previous_time)
+    report = ingest_feed(session, FeedDocument.model_validate(document))
+    for error in report.errors:
+        print(f"Demo feed: {error.field}: {error.message}", file=sys.stderr)
 
 
 def main() -> None:
     services = create_development_services()
-    prepare_database(services.settings.database_url)
+    try:
+        services.redis.ping()
+        prepare_database(services.settings.database_url)
+    except redis.RedisError as error:
+        sys.exit(f"Cannot use Redis. Start it, or set REDIS_URL to its address.\n{error}")
+    except psycopg.Error as error:
+        sys.exit(
+            "Cannot use PostgreSQL. Start it, or set DATABASE_URL to its address, with a role"
+            f" that may create databases.\n{error}"
+        )
     with services.begin_transaction() as session:
         load_catalog(session)
+        if services.is_demo:
+            ingest_demo_feed(session)
 
 
 if __name__ == "__main__":
