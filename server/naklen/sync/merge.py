@@ -67,7 +67,7 @@ def merge_edits(
 ) -> dict[RecordKey, Version]:
     """Return the records that `edits` change."""
     merged = dict(stored)
-    for edit in sorted(edits, key=lambda edit: (edit.version.updated_at, edit.is_move)):
+    for edit in sorted(edits, key=lambda edit: (edit.is_move, edit.version.updated_at)):
         current = merged.get(edit.key)
         if not edit.is_move:
             merged[edit.key] = apply_write(current, edit.version, now)
