@@ -1,0 +1,11 @@
+import { createQuery } from './query';
+
+/** @typedef {import('./schema').components['schemas']['TeamSummary']} Team */
+/** @typedef {import('./schema').components['schemas']['CompetitionSummary']} Competition */
+/** @typedef {import('./schema').components['schemas']['ChannelSummary']} Channel */
+
+export const CHANNELS_QUERY = createQuery('/channels');
+export const COMPETITIONS_QUERY = createQuery('/competitions');
+
+/** Answers with {@link import('./schema').components['schemas']['Health']}. */
+export const HEALTH_QUERY = createQuery('/health');

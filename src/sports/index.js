@@ -1,0 +1,26 @@
+import keyBy from 'lodash/keyBy';
+import { americanFootball } from './americanFootball';
+import { basketball } from './basketball';
+import { football } from './football';
+import { handball } from './handball';
+import { mma } from './mma';
+import { motorsport } from './motorsport';
+import { tennis } from './tennis';
+import { volleyball } from './volleyball';
+
+export const SPORTS = [
+  football,
+  basketball,
+  volleyball,
+  tennis,
+  handball,
+  mma,
+  americanFootball,
+  motorsport,
+];
+
+const sportsById = keyBy(SPORTS, 'id');
+
+export const getSportDefinition = sportId => sportsById[sportId];
+
+export const getSportName = (sportId, t) => t(`sports:names.${sportId}`);

@@ -1,0 +1,3 @@
+import { entitiesSlice } from './slice';
+
+export const entitiesDomain = { reducers: { entities: entitiesSlice.reducer } };

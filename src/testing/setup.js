@@ -1,0 +1,17 @@
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));
+jest.mock('react-native-get-random-values', () => ({}));
+
+require('react-native-reanimated').setUpTests();
+
+/** Sunday 17 January 2027, 20:00 in Istanbul. */
+beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-17T17:00:00Z') }));

@@ -1,0 +1,3 @@
+/** React Native's `URL` class is an approximation, so the scheme is checked explicitly. */
+export const isHttpsUrl = url =>
+  /^https:\/\/[^\s/@\\]+([/?#]\S*)?$/.test(url ?? '');
