@@ -85,6 +85,11 @@ def read_teams() -> list[TeamEntry]:
 
 
 @cache
+def read_team_ids() -> frozenset[str]:
+    return frozenset(team.id for team in read_teams())
+
+
+@cache
 def read_channels() -> list[ChannelEntry]:
     return read_entries(ChannelEntry, "channels.yaml")
 

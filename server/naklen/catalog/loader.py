@@ -7,6 +7,7 @@ from sqlalchemy.orm import Session
 from naklen.broadcasts.models import RightsRule
 from naklen.catalog import files
 from naklen.catalog.models import Channel, Competition, Team, TeamAlias
+from naklen.catalog.team_merge import merge_ingested_teams
 from naklen.core.database import Base, JsonObject
 from naklen.core.text import fold_text
 from naklen.live.changes import record_catalog_change
@@ -23,6 +24,7 @@ def load_catalog(session: Session) -> None:
     upsert_rows(session, Team, [create_team_row(team) for team in teams])
     aliases = [{"key": key, "team_id": team.id} for team in teams for key in get_alias_keys(team)]
     session.execute(insert(TeamAlias).on_conflict_do_nothing(), aliases)
+    merge_ingested_teams(session)
     record_catalog_change(session)
 
 

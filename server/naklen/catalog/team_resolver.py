@@ -9,6 +9,7 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
+from naklen.catalog import files
 from naklen.catalog.enums import Gender, TeamKind
 from naklen.catalog.models import Competition, Team, TeamAlias
 from naklen.catalog.sports import SPORTS, SportId
@@ -19,6 +20,7 @@ from naklen.core.text import create_slug, fold_text
 
 LEGAL_FORM_WORDS = frozenset({"fc", "cf", "afc", "sk", "fk", "jk"})
 MAX_SLUG_LENGTH = 80
+REGION_CODES = ("EU", "WORLD")
 
 
 class TeamReference(Schema):
@@ -61,6 +63,22 @@ def create_team_id(name: str, sport_id: SportId, gender: Gender) -> str:
     if gender == Gender.WOMEN:
         parts.append(gender)
     return "-".join(parts)
+
+
+def is_other_country(team: Team, country_code: str | None) -> bool:
+    """Whether a club of `country_code` is only a namesake of `team`: Barcelona of Ecuador."""
+    codes = (team.country_code, country_code)
+    countries = {code[:2] for code in codes if code and code not in REGION_CODES}
+    return team.kind == TeamKind.CLUB and len(countries) > 1
+
+
+def narrow_candidates(teams: list[Team], country_code: str) -> list[Team]:
+    """Among teams that share a name, prefer those of `country_code`, then the catalog's."""
+    if len(teams) > 1:
+        teams = [team for team in teams if team.country_code == country_code] or teams
+    if len(teams) > 1:
+        teams = [team for team in teams if team.id in files.read_team_ids()] or teams
+    return teams
 
 
 class TeamResolver:
@@ -119,10 +137,9 @@ class TeamResolver:
                 team
                 for team in self._teams_by_key[key]
                 if (team.sport_id, team.gender) == (competition.sport_id, gender)
+                and not is_other_country(team, reference.country_code)
             ]
-            if len(teams) > 1:
-                country_code = reference.country_code or competition.country
-                teams = [team for team in teams if team.country_code == country_code] or teams
+            teams = narrow_candidates(teams, reference.country_code or competition.country)
             if len(teams) > 1:
                 team_ids = ", ".join(sorted(team.id for team in teams))
                 raise InvalidInputError.from_field(
@@ -135,7 +152,7 @@ class TeamResolver:
     def _create_team(self, reference: TeamReference, sport_id: SportId, gender: Gender) -> Team:
         default_kind = TeamKind.ATHLETE if SPORTS[sport_id].is_individual else TeamKind.CLUB
         team = Team(
-            id=reference.id or create_team_id(reference.name, sport_id, gender),
+            id=reference.id or self._derive_team_id(reference, sport_id, gender),
             sport_id=sport_id,
             name=reference.name,
             short_name=reference.short_name or reference.name,
@@ -150,3 +167,11 @@ class TeamResolver:
         for key in get_lookup_keys(team.name):
             self._teams_by_key[key].append(team)
         return team
+
+    def _derive_team_id(self, reference: TeamReference, sport_id: SportId, gender: Gender) -> str:
+        """A namesake from another country gets its country code as a suffix: `barcelona-ec`."""
+        team_id = create_team_id(reference.name, sport_id, gender)
+        namesakes = self._teams_by_key[fold_text(reference.name)]
+        if reference.country_code and any(team.id == team_id for team in namesakes):
+            return f"{team_id}-{reference.country_code.lower()}"
+        return team_id

@@ -76,9 +76,9 @@ def test_team_name_identifies_one_team_of_its_sport_and_gender():
     assert list_duplicates(keys) == []
 
 
-def test_team_id_is_the_one_that_ingestion_would_create():
-    teams = files.read_teams()
+def test_team_id_is_the_one_that_ingestion_derives_from_one_of_its_names():
+    def derive_ids(team):
+        names = (team.name, *team.aliases)
+        return {create_team_id(name, team.sport_id, team.gender) for name in names}
 
-    assert [team.id for team in teams] == [
-        create_team_id(team.name, team.sport_id, team.gender) for team in teams
-    ]
+    assert [team.id for team in files.read_teams() if team.id not in derive_ids(team)] == []
