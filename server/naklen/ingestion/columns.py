@@ -4,13 +4,13 @@ from collections.abc import Iterable
 
 from naklen.core.database import JsonObject
 from naklen.core.schemas import Schema
-from naklen.events.enums import IN_PLAY_STATUSES, EventStatus, ResultType, SourceKind
+from naklen.events.enums import GOAL_TYPES, IN_PLAY_STATUSES, EventStatus, ResultType, SourceKind
 from naklen.events.models import Event
-from naklen.events.parts import Incident, Score
+from naklen.events.parts import Incident, IncidentFacts, Score
 from naklen.ingestion.feed import FeedEvent
 from naklen.ingestion.incidents import merge_incidents
 from naklen.ingestion.records import ResolvedRecord
-from naklen.ingestion.rules import decide_winner
+from naklen.ingestion.rules import decide_winner, is_outranked
 
 OPTIONAL_TEXT_COLUMNS = (
     "group_name",
@@ -49,7 +49,9 @@ def compute_columns(
     """Return the values to set; a column that is absent keeps its stored value."""
     event = record.event
     is_in_play = event.status in IN_PLAY_STATUSES
-    columns = compute_fixture_columns(stored, record, source_kind)
+    columns: JsonObject = {}
+    if not is_outranked(source_kind, stored):
+        columns |= compute_fixture_columns(stored, record, source_kind)
     columns |= {
         name: getattr(event, name) for name in OPTIONAL_TEXT_COLUMNS if getattr(event, name)
     }
@@ -58,9 +60,9 @@ def compute_columns(
     if event.lineups is not None:
         columns["lineups"] = dump_parts(event.lineups)
     if is_in_play or event.status == EventStatus.FINISHED:
-        # Incident ids are comparable only within one feed.
-        is_same_feed = source_kind == SourceKind.FEED and stored.source_name == source_name
-        return columns | compute_play_columns(stored, event, is_same_feed=is_same_feed)
+        columns |= compute_play_columns(stored, event)
+        incidents = compute_incidents(stored, event, source_kind, source_name)
+        return columns if incidents is None else columns | {"incidents": dump_parts(incidents)}
     return columns | UNPLAYED_COLUMNS
 
 
@@ -96,11 +98,11 @@ def compute_fixture_columns(
     return columns
 
 
-def compute_play_columns(stored: Event, event: FeedEvent, *, is_same_feed: bool) -> JsonObject:
+def compute_play_columns(stored: Event, event: FeedEvent) -> JsonObject:
     columns: JsonObject = {}
     has_score = event.home_score is not None
     score = get_score(event if has_score else stored)
-    if has_score or event.winner or event.result_type:
+    if has_score or event.shootout_score or event.winner or event.result_type:
         result_type = event.result_type or (ResultType.PENALTIES if event.shootout_score else None)
         winner = event.winner or decide_winner(score, event.shootout_score, result_type)
         columns |= {
@@ -119,10 +121,37 @@ def compute_play_columns(stored: Event, event: FeedEvent, *, is_same_feed: bool)
     for name in ("period_scores", "stats"):
         if getattr(event, name) is not None:
             columns[name] = dump_parts(getattr(event, name))
-    if event.incidents is not None:
-        previous = map(Incident.model_validate, stored.incidents or []) if is_same_feed else []
-        columns["incidents"] = dump_parts(merge_incidents(list(previous), event.incidents, score))
     return columns
+
+
+def compute_incidents(
+    stored: Event, event: FeedEvent, source_kind: SourceKind, source_name: str
+) -> list[Incident] | None:
+    """Return the new timeline, or None to keep the stored one."""
+    stored_score = get_score(stored)
+    score = get_score(event) or stored_score
+    if event.incidents is None and not has_score_decreased(stored_score, score):
+        return None
+    previous = [Incident.model_validate(incident) for incident in stored.incidents or []]
+    other_than_goals: list[IncidentFacts] = [
+        incident for incident in previous if incident.type not in GOAL_TYPES
+    ]
+    if event.incidents is None:
+        return merge_incidents(previous, other_than_goals, score)
+    # Incident ids are comparable only within one source.
+    if stored.source_name != source_name:
+        return merge_incidents([], event.incidents, score)
+    if source_kind == SourceKind.FEED:
+        return merge_incidents(previous, event.incidents, score)
+    # An openfootball file with only goals does not erase a fuller file's cards and substitutions.
+    has_only_goals = all(incident.type in GOAL_TYPES for incident in event.incidents)
+    return merge_incidents(
+        [], event.incidents + (other_than_goals if has_only_goals else []), score
+    )
+
+
+def has_score_decreased(before: Score | None, after: Score | None) -> bool:
+    return bool(before and after and (after.home < before.home or after.away < before.away))
 
 
 def get_score(event: Event | FeedEvent) -> Score | None:

@@ -4,7 +4,14 @@ import re
 from datetime import date, datetime
 from typing import Annotated, Any, Self
 
-from pydantic import AfterValidator, AwareDatetime, Field, SkipValidation, model_validator
+from pydantic import (
+    AfterValidator,
+    AwareDatetime,
+    BeforeValidator,
+    Field,
+    SkipValidation,
+    model_validator,
+)
 
 from naklen.broadcasts.storage import BroadcastInput
 from naklen.catalog.seasons import SeasonLabel
@@ -16,7 +23,15 @@ from naklen.events.enums import EventStatus, ResultType, Side
 from naklen.standings.figures import StandingFigures
 
 MAX_EVENT_COUNT = 20_000
+MAX_INCIDENT_POINTS = 9999
 DATE_PATTERN = re.compile(r"\d{4}-\d{2}-\d{2}")
+
+
+def reject_unix_time(value: object) -> object:
+    """pydantic would read `20270117` as a number of seconds."""
+    if isinstance(value, datetime) or (isinstance(value, str) and DATE_PATTERN.match(value)):
+        return value
+    raise ValueError("must be ISO 8601, such as 2027-01-17T19:00:00+03:00")
 
 
 def validate_year(moment: datetime) -> datetime:
@@ -25,7 +40,9 @@ def validate_year(moment: datetime) -> datetime:
     return moment
 
 
-Timestamp = Annotated[AwareDatetime, AfterValidator(validate_year)]
+Timestamp = Annotated[
+    AwareDatetime, BeforeValidator(reject_unix_time), AfterValidator(validate_year)
+]
 
 
 class FeedResult(parts.Classification):
@@ -98,6 +115,8 @@ class FeedEvent(Schema):
                 raise ValueError(f"shootoutScore {home}-{away} of a finished event has no winner")
         if self.incidents and len({item.id for item in self.incidents}) < len(self.incidents):
             raise ValueError("incidents must have distinct ids")
+        if sum(incident.points for incident in self.incidents or ()) > MAX_INCIDENT_POINTS:
+            raise ValueError(f"the points of incidents must total at most {MAX_INCIDENT_POINTS}")
         if not self.is_start_time_confirmed:
             self.start_at = get_unconfirmed_start(self.start_at.date())
         return self

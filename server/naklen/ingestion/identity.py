@@ -4,7 +4,7 @@ import hashlib
 from collections import defaultdict
 from collections.abc import Sequence
 
-from sqlalchemy import ARRAY, Text, func, literal, or_, select
+from sqlalchemy import ARRAY, Text, func, insert, literal, or_, select
 from sqlalchemy.orm import Session
 
 from naklen.broadcasts.adoption import find_adoptable_events
@@ -12,6 +12,8 @@ from naklen.core.database import match_any
 from naklen.events.models import Event
 from naklen.ingestion.models import EventSourceId
 from naklen.ingestion.records import ResolvedRecord
+
+NEW_EVENT_REVISION = 0
 
 
 def create_event_id(identity: str) -> str:
@@ -36,34 +38,64 @@ class EventIndex:
         self, session: Session, source_name: str, records: Sequence[ResolvedRecord]
     ) -> None:
         self._source_name = source_name
-        self.new_source_ids: list[EventSourceId] = []
+        self._new_source_ids: list[dict[str, str]] = []
         lock_seasons(session, records)
-        external_ids = {record.event.id for record in records if record.event.id}
         source_ids = select(EventSourceId.external_id, EventSourceId.event_id).where(
             EventSourceId.source_name == source_name
         )
+        external_ids = {record.event.id for record in records if record.event.id}
         known = session.execute(
             source_ids.where(match_any(EventSourceId.external_id, external_ids))
         )
         self._event_ids = {row.external_id: row.event_id for row in known}
-        query = select(Event).where(
-            or_(
-                match_any(Event.id, self._event_ids.values()),
-                match_any(Event.identity_key, {record.identity_key for record in records}),
-            )
-        )
-        events = session.scalars(query.order_by(Event.id).with_for_update())
-        self._events = {event.id: event for event in events}
+        self._events = {event.id: event for event in self._load_events(session, records)}
         self._events_by_key: dict[str, list[Event]] = defaultdict(list)
         for event in self._events.values():
             self._events_by_key[event.identity_key].append(event)
         claimed = session.execute(source_ids.where(match_any(EventSourceId.event_id, self._events)))
         self._claimed_event_ids = {row.event_id for row in claimed}
-        self._adoptable_events: dict[int, Event] = {}
-        unknown_records = [record for record in records if self.find_event(record) is None]
+        unknown_records = [record for record in records if self._find_event(record) is None]
         self._adoptable_events = find_adoptable_events(session, unknown_records)
 
-    def find_event(self, record: ResolvedRecord) -> Event | None:
+    def find_or_create_event(self, record: ResolvedRecord) -> Event:
+        """A created event has only its id and NEW_EVENT_REVISION, and is not in the session."""
+        event = self._find_event(record)
+        if event is None:
+            event = self._adoptable_events.get(record.index) or Event(
+                id=self._derive_event_id(record), revision=NEW_EVENT_REVISION
+            )
+            self._events[event.id] = event
+            self._events_by_key[record.identity_key].append(event)
+        external_id = record.event.id
+        if external_id and external_id not in self._event_ids:
+            self._event_ids[external_id] = event.id
+            self._claimed_event_ids.add(event.id)
+            self._new_source_ids.append(
+                {"source_name": self._source_name, "external_id": external_id, "event_id": event.id}
+            )
+        return event
+
+    def save_source_ids(self, session: Session) -> None:
+        """Make later documents' records resolve to the same events. Flush the events first."""
+        if self._new_source_ids:
+            session.execute(insert(EventSourceId), self._new_source_ids)
+
+    def _load_events(self, session: Session, records: Sequence[ResolvedRecord]) -> Sequence[Event]:
+        event_ids = {*self._event_ids.values(), *map(self._derive_event_id, records)}
+        identity_keys = {record.identity_key for record in records}
+        query = (
+            select(Event)
+            .where(
+                or_(match_any(Event.id, event_ids), match_any(Event.identity_key, identity_keys))
+            )
+            .order_by(Event.id)
+            # FOR NO KEY UPDATE does not block the insertion of an event's broadcasts or alerts.
+            .with_for_update(key_share=True)
+            .execution_options(populate_existing=True)
+        )
+        return session.scalars(query).all()
+
+    def _find_event(self, record: ResolvedRecord) -> Event | None:
         external_id = record.event.id
         if external_id in self._event_ids:
             return self._events[self._event_ids[external_id]]
@@ -73,27 +105,13 @@ class EventIndex:
             for event in self._events_by_key[record.identity_key]
             if external_id is None or event.id not in self._claimed_event_ids
         ]
-        return min(
-            candidates,
-            key=lambda event: abs(event.start_at - record.event.start_at),
-            default=self._adoptable_events.get(record.index),
-        )
+        if candidates:
+            return min(candidates, key=lambda event: abs(event.start_at - record.event.start_at))
+        # The event that this record created, if another source has since changed its round.
+        return self._events.get(self._derive_event_id(record))
 
-    def create_event(self, record: ResolvedRecord) -> Event:
-        identity = f"{self._source_name}|{record.event.id}" if record.event.id else None
-        event = Event(id=create_event_id(identity or record.identity_key), revision=0)
-        self._events_by_key[record.identity_key].append(event)
-        return event
-
-    def link_record(self, record: ResolvedRecord, event: Event) -> None:
-        """Make later records with the same source id resolve to `event`."""
+    def _derive_event_id(self, record: ResolvedRecord) -> str:
         external_id = record.event.id
-        if external_id and external_id not in self._event_ids:
-            self._events[event.id] = event
-            self._event_ids[external_id] = event.id
-            self._claimed_event_ids.add(event.id)
-            self.new_source_ids.append(
-                EventSourceId(
-                    source_name=self._source_name, external_id=external_id, event_id=event.id
-                )
-            )
+        return create_event_id(
+            f"{self._source_name}|{external_id}" if external_id else record.identity_key
+        )

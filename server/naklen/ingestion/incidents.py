@@ -6,6 +6,8 @@ from collections.abc import Iterable, Sequence
 from naklen.events.enums import GOAL_TYPES, IncidentType, Side
 from naklen.events.parts import Incident, IncidentFacts, Score
 
+SHOOTOUT_TYPES = (IncidentType.SHOOTOUT_GOAL, IncidentType.SHOOTOUT_MISS)
+
 
 def get_scoring_side(incident: IncidentFacts) -> Side | None:
     """Return the side whose score `incident` raises, if it is a goal that stands."""
@@ -43,9 +45,17 @@ def merge_incidents(
             points[side] += goal.points
             is_counted = True
         merged.append(goal.model_copy(update={"is_cancelled": not is_counted, "score": None}))
-    merged.sort(key=lambda incident: (incident.minute, incident.stoppage_minute or 0))
+    merged.sort(key=get_timeline_position)
     add_running_scores(merged)
     return merged
+
+
+def get_timeline_position(incident: Incident) -> tuple[bool, int, bool, int]:
+    """A period's end follows its stoppage time, and the shoot-out follows everything."""
+    if incident.type in SHOOTOUT_TYPES:
+        return (True, 0, False, 0)
+    is_period_end = incident.type == IncidentType.PERIOD_END
+    return (False, incident.minute, is_period_end, incident.stoppage_minute or 0)
 
 
 def add_running_scores(incidents: Iterable[Incident]) -> None:

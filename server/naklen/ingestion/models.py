@@ -17,7 +17,7 @@ class EventSourceId(Base):
 
 
 class SourceStatus(Base):
-    """The outcome of a source's latest pull or upload, for the operator's daily mail."""
+    """The outcome of a source's latest pull, for the operator's daily mail."""
 
     __tablename__ = "source_statuses"
 

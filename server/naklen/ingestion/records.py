@@ -1,7 +1,8 @@
 """Validates a document's records and resolves their names to catalog ids."""
 
-from collections.abc import Iterable, Iterator, Mapping
+from collections.abc import Collection, Iterable, Iterator, Mapping
 from dataclasses import dataclass
+from datetime import timedelta
 from typing import TypeVar
 
 from pydantic import BaseModel, ValidationError
@@ -12,13 +13,17 @@ from naklen.catalog.models import Channel, Competition
 from naklen.catalog.seasons import ensure_seasons, get_season_id
 from naklen.catalog.sports import SportId
 from naklen.catalog.team_resolver import TeamReference, TeamResolver
+from naklen.core.database import match_any
 from naklen.core.errors import InvalidInputError, convert_validation_errors, create_field_error
 from naklen.core.text import fold_text
+from naklen.events.enums import EventStatus
 from naklen.events.parts import SessionResult
 from naklen.ingestion.feed import FeedDocument, FeedEvent
 from naklen.ingestion.report import IngestionReport
 
 Record = TypeVar("Record", bound=BaseModel)
+
+SEPARATE_MEETING_INTERVAL = timedelta(hours=18)
 
 
 @dataclass(frozen=True)
@@ -56,8 +61,9 @@ def validate_records(
     return records
 
 
-def load_competitions(session: Session) -> dict[str, Competition]:
-    return {competition.id: competition for competition in session.scalars(select(Competition))}
+def load_competitions(session: Session, ids: Collection[str]) -> dict[str, Competition]:
+    query = select(Competition).where(match_any(Competition.id, ids))
+    return {competition.id: competition for competition in session.scalars(query)}
 
 
 def get_competition(competitions: Mapping[str, Competition], competition_id: str) -> Competition:
@@ -70,23 +76,39 @@ def resolve_records(
     session: Session, document: FeedDocument, report: IngestionReport
 ) -> list[ResolvedRecord]:
     events = validate_records(FeedEvent, document.events, "events", report)
-    competitions = load_competitions(session)
-    channel_ids = set(session.scalars(select(Channel.id)))
+    competitions = load_competitions(session, {event.competition for event in events.values()})
+    has_broadcasts = any(event.broadcasts for event in events.values())
+    channel_ids = set(session.scalars(select(Channel.id))) if has_broadcasts else set()
     teams = TeamResolver(
         session, (reference for event in events.values() for reference in list_teams(event))
     )
     records = []
+    records_by_key: dict[str, ResolvedRecord] = {}
     for index, event in events.items():
         try:
             competition = get_competition(competitions, event.competition)
-            records.append(resolve_record(index, event, competition, teams))
+            record = resolve_record(index, event, competition, teams)
+            if event.id is None and event.status != EventStatus.POSTPONED:
+                validate_same_date(record, records_by_key.setdefault(record.identity_key, record))
         except InvalidInputError as error:
             report.reject_record(f"events[{index}]", error.details)
         else:
+            records.append(record)
             drop_unknown_channels(index, event, channel_ids, report)
     teams.save_new_teams()
     ensure_seasons(session, ((record.event.competition, record.event.season) for record in records))
     return records
+
+
+def validate_same_date(record: ResolvedRecord, first_record: ResolvedRecord) -> None:
+    """Refuse a second meeting that, having no id, would overwrite the first."""
+    if abs(record.event.start_at - first_record.event.start_at) >= SEPARATE_MEETING_INTERVAL:
+        raise InvalidInputError.from_field(
+            "startAt",
+            record.event.start_at.isoformat(),
+            f"differs from events[{first_record.index}], which has the same season, round and "
+            "participants; two events need distinct ids or rounds",
+        )
 
 
 def list_teams(event: FeedEvent) -> Iterator[TeamReference]:

@@ -1,6 +1,7 @@
 """Scheduled pulls: one at a time per source, bounded in size, with the outcome recorded."""
 
 import hashlib
+import time
 from collections.abc import Callable
 from contextlib import suppress
 from tempfile import TemporaryFile
@@ -13,13 +14,14 @@ from redis.exceptions import LockError
 from sqlalchemy.orm import Session
 
 from naklen.core.clock import get_current_time
-from naklen.core.errors import ServiceError, TooLargeError
+from naklen.core.errors import ServiceError, TooLargeError, convert_validation_errors
 from naklen.core.services import Services
 from naklen.ingestion.models import SourceStatus
 
 logger = structlog.get_logger()
 
 DOWNLOAD_TIMEOUT_SECONDS = 20
+MAX_DOWNLOAD_SECONDS = 30
 LOCK_TIMEOUT_SECONDS = 60
 MAX_DOWNLOAD_BYTES = 64 * 1024 * 1024
 
@@ -31,6 +33,8 @@ def get_source_name(url: HttpUrl) -> str:
 
 
 def download_file(url: HttpUrl, output_file: IO[bytes]) -> None:
+    # httpx's timeout applies to each read, so a slow response could outlive the lock.
+    deadline = time.monotonic() + MAX_DOWNLOAD_SECONDS
     with httpx.stream(
         "GET", str(url), timeout=DOWNLOAD_TIMEOUT_SECONDS, follow_redirects=True
     ) as response:
@@ -39,12 +43,16 @@ def download_file(url: HttpUrl, output_file: IO[bytes]) -> None:
             output_file.write(chunk)
             if output_file.tell() > MAX_DOWNLOAD_BYTES:
                 raise TooLargeError(f"The response exceeds {MAX_DOWNLOAD_BYTES} bytes")
+            if time.monotonic() > deadline:
+                raise httpx.ReadTimeout(f"The download exceeds {MAX_DOWNLOAD_SECONDS} seconds")
     output_file.seek(0)
 
 
 def describe_error(error: Exception) -> str:
     if isinstance(error, httpx.HTTPStatusError):
         return f"HTTP {error.response.status_code}"
+    if isinstance(error, ValidationError):
+        return "; ".join(map(str, convert_validation_errors(error.errors())))[:500]
     return type(error).__name__ if isinstance(error, httpx.HTTPError) else str(error)[:500]
 
 

@@ -17,7 +17,7 @@ def store_standings(session: Session, document: FeedDocument, report: IngestionR
     tables = validate_records(FeedStandings, document.standings, "standings", report)
     if not tables:
         return
-    competitions = load_competitions(session)
+    competitions = load_competitions(session, {table.competition for table in tables.values()})
     teams = TeamResolver(session, (row.team for table in tables.values() for row in table.rows))
     rows_by_season = {}
     for index, table in tables.items():
