@@ -12,14 +12,12 @@ from naklen.alerts.messages import AlertRenderer
 from naklen.alerts.models import Alert
 from naklen.alerts.recipients import Audience, fetch_recipients
 from naklen.alerts.sender import Push, PushMessage, PushSender
-from naklen.broadcasts.resolution import resolve_broadcasts
 from naklen.catalog.models import Channel, Team
 from naklen.core.clock import get_current_time
 from naklen.core.database import match_any
 from naklen.core.services import Services
 from naklen.events.models import Event
-from naklen.events.queries import SELECT_SUMMARIES
-from naklen.events.schemas import EventSummary
+from naklen.events.queries import SELECT_SUMMARIES, load_summaries
 
 BATCH_SIZE = 5000
 
@@ -45,11 +43,10 @@ def lock_next_alert(session: Session, event_id: str) -> Alert | None:
 
 def load_channels(session: Session, event_id: str) -> dict[str, bool]:
     """Return the name of each channel that shows the event, and whether that is confirmed."""
-    row = session.execute(SELECT_SUMMARIES.where(Event.id == event_id)).one()
-    broadcasts = resolve_broadcasts(session, [EventSummary.model_validate(row)])[event_id]
+    (event,) = load_summaries(session, SELECT_SUMMARIES.where(Event.id == event_id))
     return {
         session.get_one(Channel, broadcast.channel_id).name: broadcast.is_confirmed
-        for broadcast in broadcasts
+        for broadcast in event.broadcasts
     }
 
 

@@ -9,6 +9,7 @@ from naklen.core.schemas import Identifier, Schema
 
 MAX_FOLLOWED_TEAM_COUNT = 500
 MAX_PREFERENCE_COUNT = 2000
+MAX_REMINDER_EVENT_COUNT = 200
 
 PushToken = Annotated[str, StringConstraints(max_length=1024, pattern=r"^[!-~]+$")]
 
@@ -54,3 +55,8 @@ class DeviceRegistration(Schema):
     language: Language
     updated_at: datetime
     is_push_enabled: bool = Field(description="False if the server has no push gateway")
+
+
+class ReminderTargets(Schema):
+    team_ids: list[Identifier] = Field([], max_length=MAX_FOLLOWED_TEAM_COUNT)
+    event_ids: list[Identifier] = Field([], max_length=MAX_REMINDER_EVENT_COUNT)
