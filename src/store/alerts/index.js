@@ -1,1 +1,3 @@
-export const alertsDomain = {};
+import { alertsSlice } from './slice';
+
+export const alertsDomain = { reducers: { alerts: alertsSlice.reducer } };
