@@ -1,6 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { stateRestored } from '../persistence/actions';
-import { prepareEdit } from './timestamps';
+import { addRecordSyncCases } from './syncCases';
+import { getUpdateTime, prepareEdit } from './timestamps';
 
 /** A flag of null is inherited: event from team, team from default, and the default is on. */
 export const INHERITED_FLAGS = {
@@ -31,7 +32,7 @@ export const alertPreferencesSlice = createSlice({
           ...payload.flags,
           scope: payload.scope,
           targetId: payload.targetId ?? null,
-          updatedAt: meta.editedAt,
+          updatedAt: getUpdateTime(meta, record),
           deleted: false,
         };
       },
@@ -39,18 +40,21 @@ export const alertPreferencesSlice = createSlice({
     alertPreferenceRemoved: create.preparedReducer(
       prepareEdit,
       (state, { payload, meta }) => {
-        Object.assign(state[getPreferenceKey(payload)], {
+        const record = state[getPreferenceKey(payload)];
+        Object.assign(record, {
           deleted: true,
-          updatedAt: meta.editedAt,
+          updatedAt: getUpdateTime(meta, record),
         });
       },
     ),
   }),
-  extraReducers: builder =>
+  extraReducers: builder => {
     builder.addCase(
       stateRestored,
       (state, action) => action.payload.alertPreferences ?? state,
-    ),
+    );
+    addRecordSyncCases(builder, 'alertPreferences', getPreferenceKey);
+  },
 });
 
 export const { alertPreferenceChanged, alertPreferenceRemoved } =

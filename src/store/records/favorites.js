@@ -1,6 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { stateRestored } from '../persistence/actions';
-import { prepareEdit } from './timestamps';
+import { addRecordSyncCases } from './syncCases';
+import { getUpdateTime, prepareEdit } from './timestamps';
 
 export const FAVORITE_LIMITS = { team: 50, competition: 30 };
 
@@ -29,12 +30,11 @@ export const favoritesSlice = createSlice({
         const key = getFavoriteKey(payload);
         state[key] = {
           userId: null,
-          createdAt: meta.editedAt,
-          ...state[key],
+          createdAt: state[key]?.createdAt ?? meta.editedAt,
           targetType,
           targetId,
           sortIndex: payload.sortIndex ?? lastIndex + 1,
-          updatedAt: meta.editedAt,
+          updatedAt: getUpdateTime(meta, state[key]),
           deleted: false,
         };
       },
@@ -42,31 +42,35 @@ export const favoritesSlice = createSlice({
     favoriteRemoved: create.preparedReducer(
       prepareEdit,
       (state, { payload, meta }) => {
-        Object.assign(state[getFavoriteKey(payload)], {
+        const record = state[getFavoriteKey(payload)];
+        Object.assign(record, {
           deleted: true,
-          updatedAt: meta.editedAt,
+          updatedAt: getUpdateTime(meta, record),
         });
       },
     ),
-    /** The payload is `{ targetType, targetIds }`, in the new order. */
+    /**
+     * The payload is `{ targetType, targetIds }`, in the new order. `updatedAt` stays, so a
+     * reorder cannot outrank another device's removal.
+     */
     favoritesReordered: create.preparedReducer(
       prepareEdit,
-      (state, { payload, meta }) => {
+      (state, { payload }) => {
         payload.targetIds.forEach((targetId, sortIndex) => {
           const record =
             state[getFavoriteKey({ targetType: payload.targetType, targetId })];
-          if (record.sortIndex !== sortIndex) {
-            Object.assign(record, { sortIndex, updatedAt: meta.editedAt });
-          }
+          record.sortIndex = sortIndex;
         });
       },
     ),
   }),
-  extraReducers: builder =>
+  extraReducers: builder => {
     builder.addCase(
       stateRestored,
       (state, action) => action.payload.favorites ?? state,
-    ),
+    );
+    addRecordSyncCases(builder, 'favorites', getFavoriteKey);
+  },
 });
 
 export const { favoriteAdded, favoriteRemoved, favoritesReordered } =

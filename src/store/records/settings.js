@@ -1,6 +1,10 @@
 import { createSlice } from '@reduxjs/toolkit';
+import isEqual from 'lodash/isEqual';
+import pick from 'lodash/pick';
+import { signedOut } from '../account/slice';
 import { stateRestored } from '../persistence/actions';
-import { prepareEdit } from './timestamps';
+import { isAdoptable, recordsAdopted, recordsReceived } from './syncCases';
+import { getUpdateTime, prepareEdit } from './timestamps';
 
 export const DEFAULT_SETTINGS = {
   theme: 'system',
@@ -23,15 +27,30 @@ export const settingsSlice = createSlice({
       (state, { payload, meta }) => ({
         ...state,
         ...payload,
-        updatedAt: meta.editedAt,
+        updatedAt: getUpdateTime(meta, state),
       }),
     ),
   }),
   extraReducers: builder =>
-    builder.addCase(stateRestored, (state, action) => ({
-      ...state,
-      ...action.payload.settings,
-    })),
+    builder
+      .addCase(stateRestored, (state, action) => ({
+        ...state,
+        ...action.payload.settings,
+      }))
+      .addCase(recordsAdopted, (state, { payload: { userId } }) => ({
+        ...(isAdoptable(state, userId) ? state : DEFAULT_SETTINGS),
+        userId,
+      }))
+      .addCase(recordsReceived, (state, { payload }) => {
+        const settings = {
+          ...state,
+          ...payload.settings,
+          ...pick(state, payload.pendingKeys.settings),
+        };
+        // Most responses repeat the settings, and a new object would render the whole app again.
+        return isEqual(settings, state) ? state : settings;
+      })
+      .addCase(signedOut, () => DEFAULT_SETTINGS),
 });
 
 export const { settingsChanged } = settingsSlice.actions;

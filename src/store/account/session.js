@@ -1,0 +1,78 @@
+import { call, getContext, put, race, select } from 'redux-saga/effects';
+import { isUnauthorizedError, setSessionToken } from '../../api/account';
+import { waitForState } from '../effects';
+import { toastShown } from '../toast/slice';
+import {
+  selectSessionUserId,
+  selectUser,
+  sessionExpired,
+  sessionRestored,
+} from './slice';
+
+const TOKEN_KEY = 'sessionToken';
+
+/** Uses `token` for later requests and launches; null removes it. */
+export function* saveSessionToken(token) {
+  const keychain = yield getContext('keychain');
+  setSessionToken(yield getContext('api'), token);
+  try {
+    yield token
+      ? call([keychain, 'setItem'], TOKEN_KEY, token)
+      : call([keychain, 'removeItem'], TOKEN_KEY);
+  } catch {
+    yield put(toastShown({ messageKey: 'common:storageFailed' }));
+  }
+}
+
+function* readSessionToken() {
+  const keychain = yield getContext('keychain');
+  try {
+    return yield call([keychain, 'getItem'], TOKEN_KEY);
+  } catch {
+    return null;
+  }
+}
+
+function* expireSession() {
+  const user = yield select(selectUser);
+  yield call(saveSessionToken, null);
+  yield put(toastShown({ messageKey: 'account:sessionExpired' }));
+  yield put(sessionExpired(user.id));
+}
+
+/** A token without a stored user is ignored: the iOS keychain outlives a reinstall. */
+export function* restoreSession() {
+  if (yield select(selectUser)) {
+    const token = yield call(readSessionToken);
+    if (token) {
+      setSessionToken(yield getContext('api'), token);
+    } else {
+      yield call(expireSession);
+    }
+  }
+  yield put(sessionRestored());
+}
+
+/** Calls `request(api, ...args)`. A 401 returns the app to guest, and is rethrown. */
+export function* callAuthorized(request, ...args) {
+  try {
+    return yield call(request, yield getContext('api'), ...args);
+  } catch (error) {
+    if (isUnauthorizedError(error)) {
+      yield call(expireSession);
+    }
+    throw error;
+  }
+}
+
+/** Runs `saga(userId)` from the start of each session, and cancels it at the session's end. */
+export function* runDuringSessions(saga) {
+  while (true) {
+    yield call(waitForState, selectSessionUserId);
+    const userId = yield select(selectSessionUserId);
+    yield race([
+      call(waitForState, state => selectSessionUserId(state) !== userId),
+      call(saga, userId),
+    ]);
+  }
+}
