@@ -1,0 +1,9 @@
+<?xml version="1.0" encoding="utf-8"?>
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="108dp"
+    android:height="108dp"
+    android:viewportWidth="108"
+    android:viewportHeight="108">
+    <path android:fillColor="@android:color/white" android:pathData="@string/mark_letter_path" />
+    <path android:fillColor="@color/brand_green" android:pathData="@string/mark_dot_path" />
+</vector>
