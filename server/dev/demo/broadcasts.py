@@ -7,7 +7,7 @@ from dev.demo.competitions import DemoCompetition
 from dev.demo.data_files import read_data_file
 from dev.demo.randomness import get_bucket
 from dev.demo.schedule import Fixture, plan_week
-from dev.demo.weeks import get_week_index
+from dev.demo.weeks import get_week_index, get_week_start
 from naklen.catalog.files import read_channels
 
 UNLISTED_INTERVAL = 5
@@ -23,7 +23,7 @@ def list_channel_ids(competition: DemoCompetition) -> list[str]:
     return [channel_id for channel_id in candidates if channel_id in catalog_ids]
 
 
-def overlap(first: Fixture, second: Fixture) -> bool:
+def is_overlapping(first: Fixture, second: Fixture) -> bool:
     return first.start_at < second.end_at and second.start_at < first.end_at
 
 
@@ -40,12 +40,15 @@ def assign_channels(week_index: int) -> dict[str, list[str]]:
     assignments = {}
     for fixture in sorted(ranks, key=ranks.__getitem__):
         match = fixture.match
-        if match.is_postponed or get_bucket(f"unlisted:{match.id}", UNLISTED_INTERVAL) == 0:
+        is_unlisted = get_bucket(f"unlisted:{match.id}", UNLISTED_INTERVAL) == 0
+        # The next week's channels are assigned without knowledge of this week's.
+        runs_into_next_week = fixture.end_at > get_week_start(week_index + 1)
+        if match.is_postponed or is_unlisted or runs_into_next_week:
             continue
         free_ids = [
             channel_id
             for channel_id in list_channel_ids(match.competition)
-            if not any(overlap(fixture, other) for other in programmes[channel_id])
+            if not any(is_overlapping(fixture, other) for other in programmes[channel_id])
         ]
         is_simulcast = get_bucket(f"simulcast:{match.id}", SIMULCAST_INTERVAL) == 0
         assignments[match.id] = free_ids[: 2 if is_simulcast else 1]

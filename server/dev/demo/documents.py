@@ -9,6 +9,7 @@ from dev.demo.records import LINEUP_NOTICE, create_record, create_result_record
 from dev.demo.schedule import Fixture, iterate_fixtures
 from dev.demo.tables import create_table, has_feed_table
 from dev.demo.weeks import find_season, get_week_index, get_week_start
+from naklen.catalog.sports import SportId
 from naklen.core.database import JsonObject
 
 SOURCE_NAME = "demo"
@@ -38,10 +39,12 @@ def get_history_start(competition: DemoCompetition, now: datetime) -> datetime:
 
 
 def iterate_history(now: datetime) -> Iterator[Fixture]:
-    starts = {item: get_history_start(item, now) for item in list_competitions()}
-    for fixture in iterate_fixtures(min(starts.values()), now - WINDOW):
-        if fixture.start_at >= starts[fixture.match.competition]:
-            yield fixture
+    for sport_id in SportId:
+        competitions = [item for item in list_competitions() if item.entry.sport_id == sport_id]
+        starts = {competition: get_history_start(competition, now) for competition in competitions}
+        for fixture in iterate_fixtures(min(starts.values()), now - WINDOW, [sport_id]):
+            if fixture.start_at >= starts[fixture.match.competition]:
+                yield fixture
 
 
 def create_document(
@@ -58,14 +61,21 @@ def create_document(
 def create_full_document(now: datetime, previous_time: datetime | None = None) -> JsonObject:
     """Return the window, the earlier rounds and every table.
 
-    It also finishes the events that were still to be played at `previous_time`.
+    For a database that was current at `previous_time`, it leaves out the results stored by then,
+    and adds those of the events that were scheduled then and have since left the window.
     """
     past_fixtures = list(iterate_history(now))
+    window_fixtures = list_window_fixtures(now)
     if previous_time:
-        start, end = previous_time - timedelta(days=1), previous_time + WINDOW + timedelta(days=1)
-        past_fixtures += iterate_fixtures(start, min(end, now - WINDOW))
-    records = [create_result_record(fixture, now) for fixture in past_fixtures]
-    records += [create_record(fixture, now) for fixture in list_window_fixtures(now)]
+        past_fixtures += iterate_fixtures(
+            previous_time - WINDOW, min(previous_time + WINDOW, now - WINDOW)
+        )
+
+    def is_missing(fixture: Fixture) -> bool:
+        return previous_time is None or fixture.end_at >= previous_time - CHANGE_RETENTION
+
+    records = [create_result_record(item, now) for item in past_fixtures if is_missing(item)]
+    records += [create_record(item, now) for item in window_fixtures if is_missing(item)]
     return create_document(now, records, list_competitions())
 
 

@@ -13,11 +13,12 @@ from dev.demo.sports.registry import get_simulation
 from naklen.catalog.enums import Gender
 from naklen.catalog.sports import SportId
 from naklen.core.database import JsonObject
-from naklen.events.enums import EventStatus
+from naklen.events.enums import GOAL_TYPES, EventStatus, IncidentType
 
 LINEUP_NOTICE = timedelta(hours=1)
 CONFIRMATION_NOTICE = timedelta(days=4)
 UNCONFIRMED_INTERVAL = 8
+RESULT_INCIDENT_TYPES = (*GOAL_TYPES, IncidentType.SHOOTOUT_GOAL, IncidentType.SHOOTOUT_MISS)
 
 
 def describe_fixture(fixture: Fixture) -> JsonObject:
@@ -69,13 +70,15 @@ def is_start_time_confirmed(fixture: Fixture, now: datetime) -> bool:
 
 
 def create_result_record(fixture: Fixture, now: datetime) -> JsonObject:
-    """Return a record with no lineups or broadcasts, for a fixture before the window."""
-    return describe_fixture(fixture) | describe_progress(fixture, now)
+    """Return a record with the result and the goals only, for a fixture before the window."""
+    record = describe_fixture(fixture) | describe_progress(fixture, now)
+    goals = [item for item in record.get("incidents", []) if item["type"] in RESULT_INCIDENT_TYPES]
+    return record | {"incidents": goals, "stats": []}
 
 
 def create_record(fixture: Fixture, now: datetime) -> JsonObject:
     match = fixture.match
-    record = create_result_record(fixture, now)
+    record = describe_fixture(fixture) | describe_progress(fixture, now)
     if not is_start_time_confirmed(fixture, now):
         return record | {"startAt": fixture.start_at.date().isoformat()}
     record["broadcasts"] = [{"channelId": channel_id} for channel_id in get_channel_ids(fixture)]

@@ -7,7 +7,7 @@ from datetime import datetime
 from dev.demo.competitions import DemoCompetition
 from dev.demo.entrants import Entrant
 from dev.demo.matches import Match
-from dev.demo.schedule import plan_week, split_season
+from dev.demo.schedule import plan_sport_week, split_season
 from dev.demo.sports.motorsport import POINTS, classify_runs, get_points
 from dev.demo.tallies import rank_entrants
 from dev.demo.weeks import Season, find_season, get_week_index
@@ -29,12 +29,9 @@ def has_feed_table(competition: DemoCompetition) -> bool:
 def list_played_matches(competition: DemoCompetition, season: Season, now: datetime) -> list[Match]:
     week_index = get_week_index(now)
     # A match of the previous week may still be in play after midnight.
-    recent_fixtures = plan_week(week_index - 1) + plan_week(week_index)
-    unfinished_ids = {
-        fixture.match.id
-        for fixture in recent_fixtures
-        if fixture.match.competition is competition and fixture.end_at > now
-    }
+    sport_id = competition.entry.sport_id
+    fixtures = plan_sport_week(sport_id, week_index - 1) + plan_sport_week(sport_id, week_index)
+    unfinished_ids = {fixture.match.id for fixture in fixtures if fixture.end_at > now}
     return [
         match
         for week, matches in split_season(competition, season).items()

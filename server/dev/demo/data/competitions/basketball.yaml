@@ -75,6 +75,6 @@ turkiye-basketbol-ligi:
   is_daily: true
   times: 15:00 17:00
 lnb-elite:
-  teams: Monaco red/white @MC, Paris Basketball black/red, ASVEL black/white, Bourg-en-Bresse red/white, Le Mans orange/white, Cholet red/white, Nanterre green/white, Strasbourg red/white, Dijon black/white, Limoges green/white, Nancy red/white, Chalon red/white, Saint-Quentin blue/white, Gravelines orange/blue, Boulazac blue/white, Le Portel green/white
+  teams: Monaco red/white, Paris Basketball black/red, ASVEL black/white, Bourg-en-Bresse red/white, Le Mans orange/white, Cholet red/white, Nanterre green/white, Strasbourg red/white, Dijon black/white, Limoges green/white, Nancy red/white, Chalon red/white, Saint-Quentin blue/white, Gravelines orange/blue, Boulazac blue/white, Le Portel green/white
   is_daily: true
   times: 19:00 21:00

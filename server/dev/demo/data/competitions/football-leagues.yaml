@@ -23,7 +23,7 @@ bundesliga:
   times: 21:30 17:30
   has_history: true
 ligue-1:
-  teams: Paris Saint-Germain navy/red, Marseille white/sky, Monaco red/white @MC, Lyon white/blue, Lille red/navy, Lens yellow/red, Strasbourg blue/white, Rennes red/black, Nice red/black, Toulouse purple/white, Brest red/white, Lorient orange/black, Paris FC navy/sky, Auxerre white/blue, Angers black/white, Le Havre sky/navy, Troyes blue/white, Le Mans red/yellow
+  teams: Paris Saint-Germain navy/red, Marseille white/sky, Monaco red/white, Lyon white/blue, Lille red/navy, Lens yellow/red, Strasbourg blue/white, Rennes red/black, Nice red/black, Toulouse purple/white, Brest red/white, Lorient orange/black, Paris FC navy/sky, Auxerre white/blue, Angers black/white, Le Havre sky/navy, Troyes blue/white, Le Mans red/yellow
   times: 22:00 19:00
   has_history: true
 tff-1-lig:
@@ -97,7 +97,7 @@ argentine-primera:
   teams: River Plate white/red, Boca Juniors navy/yellow, Racing Club sky/white, Estudiantes red/white, Rosario Central navy/yellow, Vélez Sarsfield white/blue, Independiente red/white, Lanús claret/white, San Lorenzo navy/red, Talleres navy/white, Huracán white/red, Newell's Old Boys red/black, Argentinos Juniors red/white, Belgrano sky/black, Banfield green/white, Tigre blue/red
   is_daily: true
   is_calendar_year: true
-  times: 00:15 23:30
+  times: "23:30"
 mls:
   teams: Inter Miami pink/black, Los Angeles FC black/gold, Vancouver Whitecaps white/navy @CA, Seattle Sounders green/blue, FC Cincinnati orange/blue, Columbus Crew yellow/black, Philadelphia Union navy/gold, San Diego FC navy/orange, LA Galaxy white/navy, New York City sky/navy, Nashville SC yellow/navy, Portland Timbers green/gold, Orlando City purple/gold, Atlanta United red/black, Austin FC green/black, Chicago Fire red/sky, Minnesota United grey/sky, Toronto FC red/grey @CA
   is_daily: true

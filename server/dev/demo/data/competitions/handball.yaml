@@ -25,11 +25,11 @@ other-handball:
   is_daily: true
   times: 06:00 07:30 09:00 10:30
 womens-hentbol-super-ligi:
-  teams: Bursa BBSK green/white, Yalıkavakspor blue/white, Üsküdar Belediyespor green/white, Yenimahalle Belediyespor blue/white, Kastamonu Belediyespor red/black, Ortahisar Belediyespor claret/sky, Odunpazarı red/black, Göztepe yellow/red
+  teams: Bursa Büyükşehir Belediyespor green/white, Yalıkavakspor blue/white, Üsküdar Belediyespor green/white, Yenimahalle Belediyespor blue/white, Kastamonu Belediyespor red/black, Ortahisar Belediyespor claret/sky, Odunpazarı red/black, Göztepe yellow/red
   is_daily: true
   times: 12:00 13:30
 hentbol-super-ligi:
-  teams: Beşiktaş black/white, Nilüfer Belediyespor blue/green, Spor Toto red/white, Beykoz Belediyespor yellow/black, İstanbul Gençlik navy/white, Trabzon BBSK claret/sky, Köyceğiz Belediyespor orange/green, Mihalıççık Belediyespor red/white, Güneysu green/blue, Göztepe, Rize Belediyespor green/blue, Sakarya BBSK green/black
+  teams: Beşiktaş black/white, Nilüfer Belediyespor blue/green, Spor Toto red/white, Beykoz Belediyespor yellow/black, İstanbul Gençlik navy/white, Trabzonspor claret/sky, Köyceğiz Belediyespor orange/green, Mihalıççık Belediyespor red/white, Güneysu green/blue, Göztepe, Rize Belediyespor green/blue, Sakarya Büyükşehir Belediyespor green/black
   is_daily: true
   times: 15:00 16:30
 ehf-european-cup:

@@ -40,7 +40,7 @@ other-volleyball:
   is_daily: true
   times: "12:00"
 efeler-ligi:
-  teams: Ziraat Bankkart red/white, Halkbank blue/white, Fenerbahçe, Galatasaray, Spor Toto red/white, İstanbul Gençlik navy/white, Altekma blue/white, Arkas Spor navy/white, Bursa BBSK green/white, Akkuş Belediyespor green/white, Cizre Belediyespor green/red, Gebze Belediyespor purple/white
+  teams: Ziraat Bankkart red/white, Halkbank blue/white, Fenerbahçe, Galatasaray, Spor Toto red/white, İstanbul Gençlik navy/white, Altekma blue/white, Arkas Spor navy/white, Bursa Büyükşehir Belediyespor green/white, Akkuş Belediyespor green/white, Cizre Belediyespor green/red, Gebze Belediyespor purple/white
   is_daily: true
   times: 14:00 16:00
 serie-a1-women:
