@@ -15,3 +15,13 @@ require('react-native-reanimated').setUpTests();
 
 /** Sunday 17 January 2027, 20:00 in Istanbul. */
 beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-17T17:00:00Z') }));
+
+/** Deprecation notices about the navigation and bottom-sheet libraries' own code. */
+const LIBRARY_WARNING =
+  /^InteractionManager has been|Dependencies should only be used on the web/;
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!LIBRARY_WARNING.test(message)) {
+    printWarning(message, ...details);
+  }
+};
