@@ -1,3 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { Screen } from '../../components/Screen';
+import { TabHeader } from '../../components/TabHeader';
+import { useBottomClearance } from '../../navigation/useBottomClearance';
+import { AboutSection } from './AboutSection';
+import { AccountSection } from './AccountSection';
+import { AlertsSection } from './AlertsSection';
+import { PreferencesSection } from './PreferencesSection';
+
 export function SettingsScreen() {
-  return null;
+  const { t } = useTranslation();
+  const paddingBottom = useBottomClearance();
+  return (
+    <Screen>
+      <TabHeader title={t('tabs.Settings')} />
+      <ScrollView
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={{ paddingBottom }}
+      >
+        <AccountSection />
+        <PreferencesSection />
+        <AlertsSection />
+        <AboutSection />
+      </ScrollView>
+    </Screen>
+  );
 }
