@@ -1,17 +1,15 @@
 import groupBy from 'lodash/groupBy';
 import xor from 'lodash/xor';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { CHANNELS_QUERY } from '../api/catalog';
 import { selectChannels } from '../store/entities/selectors';
 import { useQuery } from '../store/queries/useQuery';
 import { selectSettings } from '../store/records/selectors';
 import { settingsChanged } from '../store/records/settings';
-import { GUTTER, spacing } from '../theme';
 import { ChannelSwatch } from './ChannelSwatch';
 import { QueryFallback } from './QueryFallback';
-import { ActionButton, MenuRow, ModalSheet } from './ui';
+import { MenuRow, ModalSheet } from './ui';
 
 const NAMED_CHANNEL_COUNT = 2;
 
@@ -39,7 +37,11 @@ function PlatformRows() {
         key={platform}
         role="checkbox"
         title={platform}
-        subtitle={describeChannels(platformChannels)}
+        subtitle={
+          platformChannels.length > 1
+            ? describeChannels(platformChannels)
+            : null
+        }
         leading={<ChannelSwatch channel={platformChannels[0]} />}
         isChecked={platforms.includes(platform)}
         onPress={() =>
@@ -58,18 +60,10 @@ export function PlatformsSheet({ isOpen, onClose }) {
       isOpen={isOpen}
       title={t('myChannels')}
       subtitle={t('myChannelsHint')}
+      footerAction={{ title: t('common:done'), onPress: onClose }}
       onClose={onClose}
     >
       <PlatformRows />
-      <ActionButton
-        title={t('common:done')}
-        onPress={onClose}
-        style={styles.done}
-      />
     </ModalSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  done: { marginHorizontal: GUTTER, marginTop: spacing.md },
-});

@@ -1,13 +1,16 @@
 import {
   BottomSheetBackdrop,
+  BottomSheetFooter,
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook, GUTTER, radii, spacing } from '../../theme';
+import { useBackButton } from '../../utils/useBackButton';
+import { ActionButton } from './ActionButton';
 import { GlyphButton } from './GlyphButton';
 import { ThemedText } from './ThemedText';
 
@@ -25,13 +28,13 @@ function Backdrop(props) {
   );
 }
 
-function PresentedSheet({ title, subtitle, onClose, children }) {
+function PresentedSheet({ title, subtitle, footerAction, onClose, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const sheetRef = useRef(null);
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const close = useEffectEvent(onClose);
+  useBackButton(onClose);
 
   useEffect(() => {
     const sheet = sheetRef.current;
@@ -39,22 +42,18 @@ function PresentedSheet({ title, subtitle, onClose, children }) {
     return () => sheet.dismiss();
   }, []);
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        close();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, []);
+  const bottomPadding = { paddingBottom: insets.bottom + spacing.lg };
+  const renderFooter = footerProps => (
+    <BottomSheetFooter {...footerProps}>
+      <View style={[styles.footer, bottomPadding]}>
+        <ActionButton {...footerAction} />
+      </View>
+    </BottomSheetFooter>
+  );
 
   return (
     <BottomSheetModal
+      footerComponent={footerAction && renderFooter}
       ref={sheetRef}
       accessible={false}
       maxDynamicContentSize={height * MAX_HEIGHT_RATIO}
@@ -67,7 +66,8 @@ function PresentedSheet({ title, subtitle, onClose, children }) {
         role="dialog"
         aria-modal
         aria-label={title}
-        contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
+        enableFooterMarginAdjustment
+        contentContainerStyle={footerAction ? undefined : bottomPadding}
       >
         <View style={styles.header}>
           <ThemedText variant="title" role="heading" style={styles.title}>
@@ -95,7 +95,10 @@ function PresentedSheet({ title, subtitle, onClose, children }) {
   );
 }
 
-/** A bottom sheet that fits its content. While closed it mounts nothing. */
+/**
+ * A bottom sheet that fits its content. While closed it mounts nothing.
+ * `footerAction` (`{ title, onPress }`) is a button that stays visible while the content scrolls.
+ */
 export function ModalSheet({ isOpen, ...props }) {
   return isOpen ? <PresentedSheet {...props} /> : null;
 }
@@ -110,5 +113,10 @@ const useStyles = createStylesHook(colors => ({
     alignItems: 'center',
   },
   title: { flex: 1 },
+  footer: {
+    paddingHorizontal: GUTTER,
+    paddingTop: spacing.md,
+    backgroundColor: colors.surface,
+  },
   subtitle: { paddingHorizontal: GUTTER, paddingBottom: spacing.sm },
 }));

@@ -23,6 +23,12 @@ export function GuideFilters({ dayList, filter, onChange }) {
     }
     onChange({ type: 'mine' });
   };
+  const closePlatformsSheet = () => {
+    closeSheet();
+    if (platforms.length === 0) {
+      onChange(NO_FILTER);
+    }
+  };
   const selectChannel = channelId => {
     onChange(channelId ? { type: 'channel', channelId } : NO_FILTER);
     closeSheet();
@@ -55,7 +61,10 @@ export function GuideFilters({ dayList, filter, onChange }) {
           onPress={() => setOpenSheet('channel')}
         />
       </ChipBar>
-      <PlatformsSheet isOpen={openSheet === 'platforms'} onClose={closeSheet} />
+      <PlatformsSheet
+        isOpen={openSheet === 'platforms'}
+        onClose={closePlatformsSheet}
+      />
       {openSheet === 'channel' && (
         <ChannelSheet
           dayList={dayList}

@@ -39,7 +39,6 @@ function createBroadcastTest(filter, channels, platforms) {
     all: () => true,
     free: broadcast => broadcast.isFreeToAir,
     mine: broadcast =>
-      broadcast.isFreeToAir ||
       platforms.includes(channels[broadcast.channelId].platform),
     channel: broadcast => broadcast.channelId === filter.channelId,
   }[filter.type];
