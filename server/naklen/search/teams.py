@@ -12,6 +12,9 @@ from naklen.search.popularity import POPULARITY_ORDER
 
 MAX_TEAM_COUNT = 20
 MIN_INFIX_LENGTH = 3
+MIN_SIMILARITY = 0.4
+# Two swapped letters change four trigrams.
+TRIGRAMS_PER_TYPO = 4
 
 
 def match_word_prefix(word: str) -> ColumnElement[bool]:
@@ -31,9 +34,18 @@ def find_teams(session: Session, key: str) -> list[TeamSummary]:
     return load_ranked_teams(session, and_(*map(match_word, words)), rank)
 
 
+def compute_similarity_threshold(key: str) -> float:
+    """Return the similarity that one typo leaves, so a long `key` has few candidates."""
+    trigram_count = len(key) + 1
+    similarity = (trigram_count - TRIGRAMS_PER_TYPO) / (trigram_count + TRIGRAMS_PER_TYPO)
+    return max(similarity, MIN_SIMILARITY)
+
+
 def find_similar_teams(session: Session, key: str) -> list[TeamSummary]:
     """Return the teams with an alias, or a part of one, that `key` may be a misspelling of."""
-    is_similar = or_(TeamAlias.key.bool_op("%")(key), TeamAlias.key.bool_op("%>")(key))
+    threshold = str(compute_similarity_threshold(key))
+    session.execute(select(func.set_config("pg_trgm.word_similarity_threshold", threshold, True)))
+    is_similar = TeamAlias.key.bool_op("%>")(key)
     return load_ranked_teams(session, is_similar, -func.word_similarity(key, TeamAlias.key))
 
 

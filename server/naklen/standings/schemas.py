@@ -62,10 +62,11 @@ class Bracket(EventList):
 
 
 class TeamDetail(TeamSummary, EventList):
+    """`competitions` holds those that the team has lately played in or is about to."""
+
     upcoming_event_ids: list[str] = Field(description="Soonest first, starting with any in play")
     recent_event_ids: list[str] = Field(description="Latest first")
     form: str = Field(description="Up to five of `W`, `D` and `L`, oldest first")
-    competition_ids: list[str]
     session_results: dict[str, SessionResult] = Field(
         description="A driver's or constructor's best result, by the id of a recent session"
     )

@@ -65,7 +65,6 @@ def load_team_detail(session: Session, team_id: str) -> TeamDetail:
         upcoming_event_ids=upcoming_ids,
         recent_event_ids=recent_ids,
         form=compute_form(team_id, events),
-        competition_ids=[competition.id for competition in event_list.competitions],
         session_results=load_session_results(session, team_id, recent_ids),
     )
 

@@ -76,7 +76,7 @@ def test_catch_all_competitions_are_not_found(client):
     assert search_ids(client, "diğer", "competitions") == []
 
 
-@pytest.mark.parametrize("text", ["%%", "__", "\x00\x00", "  ", "qqqqxxxx", "⚽" * 100])
+@pytest.mark.parametrize("text", ["%%", "__", "\x00\x00", "  ", "qqqqxxxx", "🦄" * 100])
 def test_text_that_names_nothing_gives_empty_sections(client, text):
     assert client.get("/search", params={"q": text}).json() == {"teams": [], "competitions": []}
 

@@ -60,7 +60,9 @@ def test_next_match_carries_its_channel(ingest, get_team):
 def test_competitions_are_those_of_its_events(ingest, get_team):
     ingest(create_match(0, "Aa 1-0 Bb"), create_match(25, "Cc - Aa", competition="turkiye-kupasi"))
 
-    assert set(get_team()["competitionIds"]) == {"super-lig", "turkiye-kupasi"}
+    competitions = get_team()["competitions"]
+
+    assert {competition["id"] for competition in competitions} == {"super-lig", "turkiye-kupasi"}
 
 
 def test_team_without_events_is_still_described(get_team):
