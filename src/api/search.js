@@ -1,0 +1,8 @@
+import { createQuery } from './query';
+
+/** Answers with {@link import('./schema').components['schemas']['SearchResults']}. */
+export const createSearchQuery = text => createQuery('/search', { q: text });
+
+/** Answers with {@link import('./schema').components['schemas']['TeamList']}. */
+export const createSuggestedTeamsQuery = sportId =>
+  createQuery('/teams', sportId ? { sport: sportId } : {});
