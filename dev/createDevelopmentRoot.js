@@ -15,6 +15,7 @@ export function createDevelopmentRoot({
   keychain,
   nativePush,
   DatePicker,
+  subscribeToMenuRequests,
 }) {
   const commonServices = createCommonServices(apiUrl);
   const services = {
@@ -29,7 +30,7 @@ export function createDevelopmentRoot({
   return function DevelopmentRoot() {
     return (
       <App services={services}>
-        <DevelopmentMenu />
+        <DevelopmentMenu subscribeToRequests={subscribeToMenuRequests} />
         <FakeNotifications />
       </App>
     );

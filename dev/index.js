@@ -1,4 +1,4 @@
-import { AppRegistry, Platform } from 'react-native';
+import { AppRegistry, DevSettings, Platform } from 'react-native';
 import { name as appName } from '../app.json';
 import { NativeDatePicker } from '../src/services/datePicker';
 import { createKeychain } from '../src/services/keychain';
@@ -11,6 +11,9 @@ const Root = createDevelopmentRoot({
   keychain: createKeychain(),
   nativePush: createPushService(),
   DatePicker: NativeDatePicker,
+  // An item of React Native's own menu, which a shake opens.
+  subscribeToMenuRequests: listener =>
+    DevSettings.addMenuItem('Stand-ins', listener),
 });
 
 AppRegistry.registerComponent(appName, () => Root);

@@ -1,12 +1,13 @@
 const STORAGE_KEY = 'development.options';
 
-export const SLOW_REPLY_MS = 5000;
+const SLOW_REPLY_MS = 5000;
 
 export const DEFAULT_OPTIONS = {
   // The test login, and the account at the stand-in store.
   username: 'taraftar',
   identityOutcome: 'accept',
   billingOutcome: 'grant',
+  pushOutcome: 'grant',
 };
 
 /** What the development menu has chosen on this device. */

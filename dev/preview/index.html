@@ -9,6 +9,7 @@
   </head>
   <body>
     <div id="root"></div>
+    <button id="menu-button" accesskey="m">Stand-ins</button>
     <script type="module" src="./main.js"></script>
   </body>
 </html>

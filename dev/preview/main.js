@@ -4,10 +4,17 @@ import { createDevelopmentRoot } from '../createDevelopmentRoot';
 import { createFakeKeychain } from '../fakeKeychain';
 import { BrowserDatePicker } from './BrowserDatePicker';
 
+function subscribeToMenuRequests(listener) {
+  const button = document.getElementById('menu-button');
+  button.addEventListener('click', listener);
+  return () => button.removeEventListener('click', listener);
+}
+
 const Root = createDevelopmentRoot({
   apiUrl: `${window.location.origin}/api`,
   keychain: createFakeKeychain(),
   DatePicker: BrowserDatePicker,
+  subscribeToMenuRequests,
 });
 
 AppRegistry.registerComponent(appName, () => Root);

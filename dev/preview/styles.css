@@ -38,3 +38,12 @@ body {
 input {
   outline: none;
 }
+
+/* Beside the phone's frame. A narrow window has no room, and leaves only its access key. */
+#menu-button {
+  position: fixed;
+  top: 16px;
+  left: calc(50% + 231px);
+  padding: 8px 12px;
+  white-space: nowrap;
+}

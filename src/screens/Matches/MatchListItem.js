@@ -76,7 +76,7 @@ const HEADERS = {
 
 export function renderMatchItem({ item }) {
   if (item.type === 'ad') {
-    return <AdSlot />;
+    return <AdSlot adIndex={item.adIndex} />;
   }
   const Header = HEADERS[item.type];
   return (

@@ -42,7 +42,15 @@ function buildLeagueSections(events, competitions) {
     const hasAd =
       index % SECTIONS_PER_AD === FIRST_AD_SECTION_INDEX &&
       index < groups.length - 1;
-    const ads = hasAd ? [{ key: `ad:${index}`, type: 'ad' }] : [];
+    const ads = hasAd
+      ? [
+          {
+            key: `ad:${index}`,
+            type: 'ad',
+            adIndex: Math.ceil(index / SECTIONS_PER_AD),
+          },
+        ]
+      : [];
     return [...buildSection(header, groupEvents, false), ...ads];
   });
 }

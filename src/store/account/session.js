@@ -33,21 +33,21 @@ function* readSessionToken() {
   }
 }
 
-function* expireSession() {
-  const user = yield select(selectUser);
+function* expireSession(userId) {
   yield call(saveSessionToken, null);
   yield put(toastShown({ messageKey: 'account:sessionExpired' }));
-  yield put(sessionExpired(user.id));
+  yield put(sessionExpired(userId));
 }
 
 /** A token without a stored user is ignored: the iOS keychain outlives a reinstall. */
 export function* restoreSession() {
-  if (yield select(selectUser)) {
+  const user = yield select(selectUser);
+  if (user) {
     const token = yield call(readSessionToken);
     if (token) {
       setSessionToken(yield getContext('api'), token);
     } else {
-      yield call(expireSession);
+      yield call(expireSession, user.id);
     }
   }
   yield put(sessionRestored());
@@ -55,11 +55,14 @@ export function* restoreSession() {
 
 /** Calls `request(api, ...args)`. A 401 returns the app to guest, and is rethrown. */
 export function* callAuthorized(request, ...args) {
+  const userId = yield select(selectSessionUserId);
   try {
     return yield call(request, yield getContext('api'), ...args);
   } catch (error) {
-    if (isUnauthorizedError(error)) {
-      yield call(expireSession);
+    const isCurrentSession =
+      userId !== null && userId === (yield select(selectSessionUserId));
+    if (isUnauthorizedError(error) && isCurrentSession) {
+      yield call(expireSession, userId);
     }
     throw error;
   }
