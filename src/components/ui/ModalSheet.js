@@ -66,7 +66,7 @@ function PresentedSheet({ title, subtitle, footerAction, onClose, children }) {
         role="dialog"
         aria-modal
         aria-label={title}
-        enableFooterMarginAdjustment
+        enableFooterMarginAdjustment={Boolean(footerAction)}
         contentContainerStyle={footerAction ? undefined : bottomPadding}
       >
         <View style={styles.header}>
