@@ -49,19 +49,23 @@ const previewCommand = {
     'node_modules/.bin/vite --config dev/preview/vite.config.mjs --logLevel warn',
 };
 
-/** Runs `commands` until one exits or the user interrupts. */
+/** Runs `commands` until the user interrupts or one exits, and resolves to an exit code. */
 function runCommands(commands) {
-  return concurrently(commands, {
+  const { result } = concurrently(commands, {
     cwd: ROOT_DIRECTORY,
     prefixColors: 'auto',
     killOthersOn: ['failure', 'success'],
     killTimeout: KILL_TIMEOUT_MS,
-  }).result.catch(() => process.exit(1));
+  });
+  return result.then(
+    () => 0,
+    () => 1,
+  );
 }
 
 async function waitUntilReachable(url) {
   while (!(await fetch(url).catch(() => null))?.ok) {
-    await delay(POLL_INTERVAL_MS, undefined, { ref: false });
+    await delay(POLL_INTERVAL_MS);
   }
 }
 
@@ -77,7 +81,7 @@ async function main() {
   });
   if (!existsSync(path.join(SERVER_DIRECTORY, PYTHON_PATH))) {
     console.error('server/.venv is missing. Run: poetry -C server install');
-    process.exit(1);
+    return 1;
   }
   mkdirSync(path.join(SERVER_DIRECTORY, '.state'), { recursive: true });
 
@@ -87,14 +91,14 @@ async function main() {
     stdio: 'inherit',
   });
   if (preparation.status !== 0) {
-    process.exit(1);
+    return 1;
   }
 
   const commands = [apiCommand, workerCommand, previewCommand];
   printAddresses();
-  await runCommands(
+  return runCommands(
     values['no-metro'] ? commands : [...commands, metroCommand],
   );
 }
 
-await main();
+process.exit(await main());

@@ -10,7 +10,7 @@ from dev.demo.schedule import Fixture, plan_week
 from dev.demo.weeks import get_week_index, get_week_start
 from naklen.catalog.files import read_channels
 
-UNLISTED_INTERVAL = 5
+UNLISTED_INTERVAL = 8
 SIMULCAST_INTERVAL = 4
 
 
