@@ -11,7 +11,7 @@ MAX_FILE_BYTES = 64 * 1024 * 1024
 def read_json(file: IO[bytes]) -> Any:
     content = file.read(MAX_FILE_BYTES + 1)
     if len(content) > MAX_FILE_BYTES:
-        raise TooLargeError(f"The file exceeds {MAX_FILE_BYTES} bytes")
+        raise TooLargeError.from_limit("The file", MAX_FILE_BYTES)
     try:
         return json.loads(content)
     except UnicodeDecodeError as error:
