@@ -57,6 +57,8 @@ class TeamAlias(Base):
             "key",
             postgresql_using="gin",
             postgresql_ops={"key": "gin_trgm_ops"},
+            # PostgreSQL also uses this index for equality, and would scan a pending list per key.
+            postgresql_with={"fastupdate": "off"},
         ),
     )
 
