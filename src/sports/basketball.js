@@ -1,4 +1,7 @@
-export const basketball = {
+import { formatPeriodClock } from './clocks';
+import { defineSport } from './definition';
+
+export const basketball = defineSport({
   id: 'basketball',
   icon: 'basketball',
   usualDurationMinutes: 120,
@@ -12,4 +15,8 @@ export const basketball = {
     'goalDifference',
     'points',
   ],
-};
+  periods: { type: 'period', count: 4, minutes: 10 },
+  formatClock: formatPeriodClock,
+  venueKey: 'arena',
+  summarySections: ['scoreTable', 'keyStats'],
+});

@@ -1,4 +1,6 @@
-export const football = {
+import { defineSport } from './definition';
+
+export const football = defineSport({
   id: 'football',
   icon: 'soccer',
   usualDurationMinutes: 120,
@@ -13,4 +15,8 @@ export const football = {
     'goalDifference',
     'points',
   ],
-};
+  periods: { type: 'half', count: 2, minutes: 45 },
+  summarySections: ['timeline', 'keyStats'],
+  hasPitch: true,
+  hasAggregate: true,
+});

@@ -1,4 +1,6 @@
-export const handball = {
+import { defineSport } from './definition';
+
+export const handball = defineSport({
   id: 'handball',
   icon: 'handball',
   usualDurationMinutes: 100,
@@ -13,4 +15,8 @@ export const handball = {
     'goalDifference',
     'points',
   ],
-};
+  periods: { type: 'half', count: 2, minutes: 30 },
+  venueKey: 'arena',
+  summarySections: ['scoreTable', 'keyStats', 'timeline'],
+  hasAggregate: true,
+});

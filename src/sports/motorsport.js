@@ -1,7 +1,14 @@
-export const motorsport = {
+import { formatLapClock } from './clocks';
+import { defineSport } from './definition';
+
+export const motorsport = defineSport({
   id: 'motorsport',
   icon: 'flag-checkered',
   usualDurationMinutes: 90,
   alertTypes: ['kickoff', 'periodEnd', 'fulltime'],
   standingsColumns: ['won', 'points'],
-};
+  formatClock: formatLapClock,
+  venueKey: 'circuit',
+  summarySections: ['classification', 'sessions'],
+  finishedKey: 'ended',
+});

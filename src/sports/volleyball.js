@@ -1,4 +1,8 @@
-export const volleyball = {
+import { formatPeriodClock } from './clocks';
+import { defineSport } from './definition';
+import { listSetColumns } from './scoreColumns';
+
+export const volleyball = defineSport({
   id: 'volleyball',
   icon: 'volleyball',
   usualDurationMinutes: 120,
@@ -11,4 +15,9 @@ export const volleyball = {
     'goalsAgainst',
     'points',
   ],
-};
+  periods: { type: 'set' },
+  formatClock: formatPeriodClock,
+  listRowColumns: listSetColumns,
+  venueKey: 'arena',
+  summarySections: ['scoreTable', 'keyStats'],
+});

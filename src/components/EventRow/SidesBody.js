@@ -1,37 +1,79 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { getSportDefinition } from '../../sports';
+import { describeFight, hasUnscoredWinner, SIDES } from '../../sports/results';
 import { spacing } from '../../theme';
-import { isInPlay } from '../../utils/eventPhase';
 import { getTeamName } from '../../utils/names';
 import { TeamCrest } from '../TeamCrest';
-import { ThemedText } from '../ui';
+import { Glyph, ThemedText } from '../ui';
+import { ScoreCell } from './ScoreCell';
+import { ServerMark } from './ServerMark';
 
-function SideLine({ event, side, team }) {
+/** A side's crest and name, marked if it serves or has won without outscoring the other. */
+export function SideName({ event, side, team }) {
   const { t } = useTranslation();
-  const color = event.winner && event.winner !== side ? 'textSubdued' : 'text';
+  const hasLost = event.winner && event.winner !== side;
   return (
-    <View style={styles.line}>
+    <View style={styles.side}>
       <TeamCrest team={team} />
-      <ThemedText color={color} numberOfLines={1} style={styles.name}>
-        {getTeamName(team, t, { isShort: true })}
-      </ThemedText>
-      <ThemedText variant="score" color={isInPlay(event) ? 'live' : color}>
-        {event[`${side}Score`]}
-      </ThemedText>
+      <View style={styles.markedName}>
+        <ThemedText
+          color={hasLost ? 'textSubdued' : 'text'}
+          numberOfLines={1}
+          style={styles.name}
+        >
+          {getTeamName(team, t, { isShort: true })}
+        </ThemedText>
+        <ServerMark event={event} side={side} />
+        {event.winner === side && hasUnscoredWinner(event) && (
+          <Glyph name="check-bold" size={14} color="accent" />
+        )}
+      </View>
     </View>
   );
 }
 
-export function SidesBody({ event, homeTeam, awayTeam }) {
+export function SidesBody({ event, teams, isLive }) {
+  const { t } = useTranslation();
+  const columns = getSportDefinition(event.sportId).listRowColumns(event);
   return (
     <>
-      <SideLine event={event} side="home" team={homeTeam} />
-      <SideLine event={event} side="away" team={awayTeam} />
+      {SIDES.map(side => (
+        <View key={side} style={styles.line}>
+          <SideName event={event} side={side} team={teams[side]} />
+          {columns.map(column => (
+            <ScoreCell
+              key={column.key}
+              event={event}
+              column={column}
+              side={side}
+              isLive={isLive}
+            />
+          ))}
+        </View>
+      ))}
+      {event.fight && (
+        <ThemedText variant="tabLabel" color="textSubdued" numberOfLines={1}>
+          {describeFight(event.fight, t)}
+        </ThemedText>
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  name: { flex: 1 },
+  side: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  markedName: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+  name: { flexShrink: 1 },
 });

@@ -9,12 +9,13 @@ import {
   useTeam,
 } from '../../store/entities/hooks';
 import { createStylesHook, spacing } from '../../theme';
-import { formatDate, getEventDateKey } from '../../utils/dates';
 import { isWatchablePhase } from '../../utils/eventPhase';
-import { getEventTitle, getLocalName } from '../../utils/names';
+import { getLocalName } from '../../utils/names';
 import { ThemedText, Touchable } from '../ui';
 import { ChannelColumn } from './ChannelColumn';
+import { SessionBody } from './SessionBody';
 import { SidesBody } from './SidesBody';
+import { StatusColumn } from './StatusColumn';
 import { describeEvent, getStatusLabel } from './statusLabel';
 
 /** `showsCompetition` and `showsDate` add context in lists that mix competitions or days. */
@@ -22,39 +23,28 @@ export const EventRow = memo(function EventRowContent({
   eventId,
   showsCompetition = false,
   showsDate = false,
+  showsChannel = true,
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
   const event = useEvent(eventId);
   const phase = useEventPhase(eventId);
-  const homeTeam = useTeam(event.homeTeamId);
-  const awayTeam = useTeam(event.awayTeamId);
+  const teams = {
+    home: useTeam(event.homeTeamId),
+    away: useTeam(event.awayTeamId),
+  };
   const competition = useCompetition(event.competitionId);
   const status = getStatusLabel(event, phase, t);
-  const title = getEventTitle(event, homeTeam, awayTeam, t);
 
   return (
     <View testID="event-row" style={styles.row}>
       <Touchable
-        label={describeEvent(event, title, status)}
+        label={describeEvent(event, teams, status, t)}
         onPress={() => navigation.push('MatchDetail', { eventId })}
         style={styles.main}
       >
-        <View style={styles.status}>
-          {showsDate && (
-            <ThemedText variant="tabLabel" color="textSubdued">
-              {formatDate(getEventDateKey(event), 'dayMonth', t)}
-            </ThemedText>
-          )}
-          <ThemedText
-            variant={status.text.length > 6 ? 'tabLabel' : 'labelStrong'}
-            color={status.color}
-            align="center"
-          >
-            {status.text}
-          </ThemedText>
-        </View>
+        <StatusColumn event={event} status={status} showsDate={showsDate} />
         <View style={styles.body}>
           {showsCompetition && (
             <ThemedText
@@ -65,14 +55,20 @@ export const EventRow = memo(function EventRowContent({
               {getLocalName(competition, t)}
             </ThemedText>
           )}
-          {homeTeam && awayTeam ? (
-            <SidesBody event={event} homeTeam={homeTeam} awayTeam={awayTeam} />
+          {teams.home && teams.away ? (
+            <SidesBody
+              event={event}
+              teams={teams}
+              isLive={status.color === 'live'}
+            />
           ) : (
-            <ThemedText numberOfLines={2}>{title}</ThemedText>
+            <SessionBody event={event} />
           )}
         </View>
       </Touchable>
-      <ChannelColumn event={event} isWatchable={isWatchablePhase(phase)} />
+      {showsChannel && (
+        <ChannelColumn event={event} isWatchable={isWatchablePhase(phase)} />
+      )}
     </View>
   );
 });
@@ -86,6 +82,5 @@ const useStyles = createStylesHook(() => ({
     flexDirection: 'row',
     alignItems: 'center',
   },
-  status: { width: 58, alignItems: 'center' },
   body: { flex: 1, paddingRight: spacing.md, gap: spacing.xs },
 }));

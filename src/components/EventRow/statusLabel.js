@@ -1,13 +1,41 @@
+import { getSportDefinition } from '../../sports';
+import {
+  describeFight,
+  formatScore,
+  hasUnscoredWinner,
+} from '../../sports/results';
 import { formatTime } from '../../utils/dates';
+import { getEventTitle, getTeamName } from '../../utils/names';
 
-function formatClock({ minute, stoppageMinute }, t) {
-  if (minute === null) {
-    return t('sports:phases.live');
+const formatShootout = (score, t) => ({
+  text: t('sports:resultTypes.penalties'),
+  detail: formatScore(score),
+});
+
+function formatPlay(event, t) {
+  const { formatClock, periods } = getSportDefinition(event.sportId);
+  if (event.shootoutScore) {
+    return formatShootout(event.shootoutScore, t);
   }
-  return stoppageMinute ? `${minute}+${stoppageMinute}'` : `${minute}'`;
+  if (event.status === 'halftime') {
+    return {
+      text: t(`sports:phases.${periods?.count ? 'halftime' : 'break'}`),
+    };
+  }
+  return formatClock(event, periods, t);
 }
 
-/** Returns `{ text, color }` for the time or status of `event` in `phase`. */
+function formatResult({ shootoutScore, resultType, sportId }, t) {
+  if (shootoutScore) {
+    return formatShootout(shootoutScore, t);
+  }
+  const key = resultType
+    ? `resultTypes.${resultType}`
+    : `phases.${getSportDefinition(sportId).finishedKey}`;
+  return { text: t(`sports:${key}`) };
+}
+
+/** Returns `{ text, detail?, color }` for the time or status of `event` in `phase`. */
 export function getStatusLabel(event, phase, t) {
   switch (phase) {
     case 'upcoming':
@@ -16,22 +44,45 @@ export function getStatusLabel(event, phase, t) {
     case 'aired':
       return { text: formatTime(event.startAt), color: 'textSubdued' };
     case 'live':
-      return { text: formatClock(event, t), color: 'live' };
     case 'halftime':
-      return { text: t('sports:phases.halftime'), color: 'live' };
-    default: {
-      const hasResultType = phase === 'finished' && event.resultType;
-      const key = hasResultType
-        ? `resultTypes.${event.resultType}`
-        : `phases.${phase}`;
-      return { text: t(`sports:${key}`), color: 'textSubdued' };
-    }
+      return {
+        text: t('sports:phases.live'),
+        ...formatPlay(event, t),
+        color: 'live',
+      };
+    case 'stale':
+      return {
+        text: t('sports:phases.stale'),
+        detail: event.minute === null ? null : formatPlay(event, t)?.text,
+        color: 'textSubdued',
+      };
+    case 'finished':
+      return { ...formatResult(event, t), color: 'textSubdued' };
+    default:
+      return { text: t(`sports:phases.${phase}`), color: 'textSubdued' };
   }
 }
 
-/** The one sentence that a screen reader says for a row. */
-export function describeEvent(event, title, status) {
-  const score =
-    event.homeScore === null ? null : `${event.homeScore}-${event.awayScore}`;
-  return [title, score, status.text].filter(Boolean).join(', ');
+export const joinStatusLabel = ({ text, detail }) =>
+  detail ? `${text} ${detail}` : text;
+
+/** "Winner: name" where the score does not show it, such as after a retirement; else null. */
+export function describeWinner(event, teams, t) {
+  return hasUnscoredWinner(event) && teams[event.winner]
+    ? t('sports:winner', { name: getTeamName(teams[event.winner], t) })
+    : null;
+}
+
+/** The one sentence that a screen reader says for a row. `teams` is `{ home, away }`. */
+export function describeEvent(event, teams, status, t) {
+  return [
+    getEventTitle(event, teams.home, teams.away, t),
+    event.homeScore !== null &&
+      formatScore({ home: event.homeScore, away: event.awayScore }),
+    joinStatusLabel(status),
+    describeWinner(event, teams, t),
+    event.fight && describeFight(event.fight, t),
+  ]
+    .filter(Boolean)
+    .join(', ');
 }

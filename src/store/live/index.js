@@ -1,1 +1,4 @@
-export const liveDomain = {};
+import { refetchOutdatedDetails } from './details';
+import { maintainSocket } from './socket';
+
+export const liveDomain = { sagas: [maintainSocket, refetchOutdatedDetails] };

@@ -1,0 +1,181 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ScoreHighlight } from '../../../components/EventRow/ScoreHighlight';
+import { describeWinner } from '../../../components/EventRow/statusLabel';
+import { LiveDot } from '../../../components/LiveDot';
+import { TeamCrest } from '../../../components/TeamCrest';
+import { Glyph, ThemedText, Touchable } from '../../../components/ui';
+import { formatScore } from '../../../sports/results';
+import { useEvent } from '../../../store/entities/hooks';
+import { createStylesHook, GUTTER, radii, spacing } from '../../../theme';
+import { formatTime } from '../../../utils/dates';
+import { isWatchablePhase } from '../../../utils/eventPhase';
+import { getTeamName, translateKey } from '../../../utils/names';
+import { hasSides, isLive } from '../useMatch';
+import { getAggregate } from './aggregate';
+import { getHeadline } from './headline';
+import { WatchButton } from './WatchButton';
+
+/** A longer score, such as 102–98, leaves the names too little room at full size. */
+const MAX_LARGE_SCORE_LENGTH = 3;
+const MAX_FULL_NAME_LENGTH = 20;
+
+function StatusPill({ match, text }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.pill, isLive(match) && styles.livePill]}>
+      <View style={[styles.pillContent, isLive(match) && styles.liveContent]}>
+        {match.phase === 'live' && <LiveDot />}
+        <ThemedText
+          variant="labelStrong"
+          color={isLive(match) ? 'live' : 'text'}
+          align="center"
+          style={styles.shrinking}
+        >
+          {text}
+        </ThemedText>
+      </View>
+    </View>
+  );
+}
+
+function TeamLink({ team }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const name = getTeamName(team, t);
+  return (
+    <Touchable
+      label={name}
+      onPress={() => navigation.push('Team', { teamId: team.id })}
+      style={styles.team}
+    >
+      <TeamCrest team={team} size={64} />
+      <ThemedText align="center" numberOfLines={2}>
+        {getTeamName(team, t, { isShort: name.length > MAX_FULL_NAME_LENGTH })}
+      </ThemedText>
+    </Touchable>
+  );
+}
+
+function SidesHeadline({ match }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { event, teams, detail, sport } = match;
+  const { score, placeholder, status } = getHeadline(match, t);
+  const text = score ? `${score.home}–${score.away}` : placeholder;
+  const lastMeeting = useEvent(detail?.meetingIds[0]);
+  const aggregate = sport.hasAggregate && getAggregate(event, lastMeeting);
+  const notes = [
+    aggregate && t('match:aggregate', { score: formatScore(aggregate) }),
+    describeWinner(event, teams, t),
+  ].filter(Boolean);
+  return (
+    <>
+      <View style={styles.sides}>
+        <TeamLink team={teams.home} />
+        <View accessible aria-live="polite" style={styles.center}>
+          <View>
+            {score && <ScoreHighlight eventId={event.id} score={text} />}
+            <ThemedText
+              testID="header-score"
+              variant="scoreboard"
+              style={
+                text.length > MAX_LARGE_SCORE_LENGTH
+                  ? styles.longScore
+                  : styles.score
+              }
+            >
+              {text}
+            </ThemedText>
+          </View>
+          <StatusPill match={match} text={status} />
+        </View>
+        <TeamLink team={teams.away} />
+      </View>
+      {notes.length > 0 && (
+        <ThemedText variant="label" align="center">
+          {notes.join(' · ')}
+        </ThemedText>
+      )}
+    </>
+  );
+}
+
+function SessionHeadline({ match }) {
+  const { t } = useTranslation();
+  const { event, sport, phase } = match;
+  const { status } = getHeadline(match, t);
+  return (
+    <View accessible style={useStyles().session}>
+      <Glyph name={sport.icon} size={36} />
+      <ThemedText variant="screenTitle" align="center">
+        {event.title}
+      </ThemedText>
+      {event.sessionType && (
+        <ThemedText variant="heading" align="center">
+          {translateKey('sports:sessions', event.sessionType, t)}
+        </ThemedText>
+      )}
+      <StatusPill
+        match={match}
+        text={
+          phase === 'upcoming'
+            ? `${status} · ${formatTime(event.startAt)}`
+            : status
+        }
+      />
+    </View>
+  );
+}
+
+export function Scoreboard({ match }) {
+  return (
+    <View style={useStyles().scoreboard}>
+      {hasSides(match) ? (
+        <SidesHeadline match={match} />
+      ) : (
+        <SessionHeadline match={match} />
+      )}
+      {isWatchablePhase(match.phase) && <WatchButton event={match.event} />}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  scoreboard: {
+    paddingHorizontal: GUTTER,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+    gap: spacing.md,
+  },
+  sides: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xs },
+  team: { flex: 1, alignItems: 'center', gap: spacing.xs },
+  center: {
+    maxWidth: '44%',
+    paddingTop: spacing.xs,
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+  score: { letterSpacing: 4, paddingLeft: 4 },
+  longScore: { fontSize: 34 },
+  session: { alignItems: 'center', gap: spacing.xs },
+  pill: {
+    maxWidth: '100%',
+    borderRadius: radii.control,
+    overflow: 'hidden',
+    backgroundColor: colors.surfaceRaised,
+  },
+  // The tint lies on the plain background, so that a team's colour cannot lower the contrast.
+  livePill: { backgroundColor: colors.background },
+  pillContent: {
+    paddingHorizontal: 10,
+    paddingVertical: 3,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+  },
+  liveContent: { backgroundColor: colors.liveTint },
+  shrinking: { flexShrink: 1 },
+}));
