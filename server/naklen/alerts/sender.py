@@ -1,5 +1,6 @@
 """Posts pushes to a gateway in the protocol of gorush."""
 
+import time
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from datetime import datetime
@@ -20,7 +21,9 @@ Item = TypeVar("Item")
 PLATFORM_CODES = {Platform.IOS: 1, Platform.ANDROID: 2}
 MAX_TOKENS_PER_NOTIFICATION = 500
 MAX_NOTIFICATIONS_PER_REQUEST = 100
-GATEWAY_TIMEOUT = httpx.Timeout(30, connect=3)
+GATEWAY_TIMEOUT = httpx.Timeout(15, connect=3)
+# Without a pause, a gateway that hangs would occupy every worker process and stall the feeds.
+PAUSE_AFTER_TIMEOUT_SECONDS = 30
 # The errors of APNs and FCM that condemn the token. Any other may be temporary.
 INVALID_TOKEN_ERRORS = (
     "BadDeviceToken",
@@ -109,10 +112,12 @@ def create_notification(push: Push, ios_bundle_id: str) -> JsonObject:
     }
 
 
-@dataclass(frozen=True)
+@dataclass
 class GatewaySender:
     client: httpx.Client
     ios_bundle_id: str
+    # A value of `time.monotonic()`.
+    paused_until: float = 0
 
     def send_pushes(self, pushes: Sequence[Push]) -> set[str]:
         notifications = [
@@ -128,9 +133,14 @@ class GatewaySender:
         }
 
     def post_notifications(self, notifications: list[JsonObject]) -> list[GatewayLog]:
+        if time.monotonic() < self.paused_until:
+            raise GatewayError("Requests are paused after a gateway timeout")
         try:
             response = self.client.post("api/push", json={"notifications": notifications})
             result = GatewayResponse.model_validate_json(response.raise_for_status().content)
+        except httpx.TimeoutException:
+            self.paused_until = time.monotonic() + PAUSE_AFTER_TIMEOUT_SECONDS
+            raise GatewayError("The gateway timed out") from None
         except httpx.HTTPStatusError as error:
             raise GatewayError(f"The gateway answered {error.response.status_code}") from None
         except (httpx.HTTPError, ValueError) as error:

@@ -101,3 +101,18 @@ def test_dropped_platform_is_logged():
 def test_bad_response_raises_a_gateway_error(response):
     with pytest.raises(GatewayError):
         send_push(create_mock_client(lambda _: response))
+
+
+def test_timeout_pauses_further_requests():
+    requests = []
+
+    def handle_request(request):
+        requests.append(request)
+        raise httpx.ReadTimeout("timed out")
+
+    sender = GatewaySender(create_mock_client(handle_request), "com.naklen.app")
+    for _ in range(2):
+        with pytest.raises(GatewayError):
+            sender.send_pushes([Push(MESSAGE, Platform.IOS, ["token"])])
+
+    assert len(requests) == 1

@@ -51,8 +51,8 @@ export function AlertSwitch({
           </ThemedText>
         )}
       </View>
-      <View aria-hidden style={styles.indicator}>
-        <Switch value={isOn} disabled={disabled} color={colors.accent} />
+      <View aria-hidden style={[styles.indicator, disabled && styles.dimmed]}>
+        <Switch value={isOn} color={colors.accent} />
       </View>
     </Touchable>
   );
@@ -69,4 +69,5 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1, gap: 2 },
   indicator: { pointerEvents: 'none' },
+  dimmed: { opacity: 0.35 },
 });

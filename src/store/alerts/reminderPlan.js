@@ -1,6 +1,7 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
+import { shallowEqual } from 'react-redux';
 import { formatTime, MINUTE_MS } from '../../utils/dates';
 import { getEventPhase } from '../../utils/eventPhase';
 import { getEventTitle } from '../../utils/names';
@@ -29,11 +30,21 @@ const pickByIds = (entities, ids) =>
     .map(id => entities[id])
     .filter(Boolean);
 
+/** Keeps its identity through live updates, so a score change does not plan the reminders again. */
+const selectScheduledEvents = createSelector(
+  [selectEvents],
+  events => Object.values(events).filter(event => event.status === 'scheduled'),
+  {
+    memoize: lruMemoize,
+    memoizeOptions: { resultEqualityCheck: shallowEqual },
+  },
+);
+
 /** An event stays until it starts, so a reminder that the system delays is not cancelled. */
 const selectReminderEvents = createSelector(
-  [selectEvents, selectAlertRules, selectMissingEventIds, selectNow],
+  [selectScheduledEvents, selectAlertRules, selectMissingEventIds, selectNow],
   (events, rules, missingEventIds, now) => {
-    const followedEvents = Object.values(events).filter(
+    const followedEvents = events.filter(
       event =>
         getEventPhase(event, now) === 'upcoming' &&
         !missingEventIds.includes(event.id) &&
