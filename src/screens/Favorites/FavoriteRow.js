@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -36,6 +37,8 @@ export function FavoriteRow({ targetType, target, onMove }) {
   const navigation = useNavigation();
   const styles = useStyles();
   const drag = useReorderableDrag();
+  // The row moves with the finger, so a swipe also ends on it; that is not a tap.
+  const isSwipedRef = useRef(false);
   const isTeam = targetType === 'team';
   const name = isTeam ? getTeamName(target, t) : getLocalName(target, t);
   const sportName = getSportName(target.sportId, t);
@@ -60,6 +63,8 @@ export function FavoriteRow({ targetType, target, onMove }) {
     <ReanimatedSwipeable
       rightThreshold={REMOVE_THRESHOLD}
       renderRightActions={renderRemoveBackdrop}
+      onSwipeableOpenStartDrag={() => (isSwipedRef.current = true)}
+      onSwipeableClose={() => (isSwipedRef.current = false)}
       onSwipeableOpen={remove}
     >
       <View style={styles.row}>
@@ -72,7 +77,7 @@ export function FavoriteRow({ targetType, target, onMove }) {
           onAccessibilityAction={({ nativeEvent }) =>
             screenReaderActions[nativeEvent.actionName]()
           }
-          onPress={open}
+          onPress={() => !isSwipedRef.current && open()}
           onLongPress={startDrag}
           style={styles.main}
         >
