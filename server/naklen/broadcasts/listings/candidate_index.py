@@ -3,6 +3,7 @@
 from collections import defaultdict
 from collections.abc import Hashable, Iterable, Iterator
 from datetime import datetime
+from functools import lru_cache
 
 from naklen.broadcasts.listings.candidates import MAX_DAY_DISTANCE, Candidate, CandidateSide
 from naklen.broadcasts.listings.listing import Subject
@@ -33,9 +34,10 @@ def get_bucket(moment: datetime) -> int:
     return int(moment.timestamp() // BUCKET_SECONDS)
 
 
-def get_word_keys(name: TeamName) -> set[str]:
+@lru_cache(maxsize=65_536)
+def get_word_keys(name: TeamName) -> frozenset[str]:
     words = [word for word in name.words if not is_generic_word(word)]
-    return {*words, *(word[:PREFIX_LENGTH] for word in words)}
+    return frozenset({*words, *(word[:PREFIX_LENGTH] for word in words)})
 
 
 def is_compatible(first: Subject, second: Subject) -> bool:
@@ -133,9 +135,12 @@ class CandidateIndex:
                 yield from self._buckets.get((key, nearby_bucket), ())
 
     def _find_similar_names(self, name: TeamName) -> set[TeamName]:
-        groups = (self._names_by_word.get(word, ()) for word in get_word_keys(name))
-        others = {other for group in groups if len(group) <= MAX_NAMES_PER_WORD for other in group}
-        return {name} | {other for other in others - {name} if is_similar_name(name, other)}
+        similar_names = {name}
+        for word in get_word_keys(name):
+            others = self._names_by_word.get(word, ())
+            if len(others) <= MAX_NAMES_PER_WORD:
+                similar_names.update(other for other in others if is_similar_name(name, other))
+        return similar_names
 
     def _has_short_form(self, candidate: Candidate, index: int, name: TeamName) -> bool:
         """A generic name identifies no team, but it does confirm a known side's opponent."""

@@ -64,6 +64,7 @@ def names_other_sport(text: str) -> bool:
     return OTHER_SPORT_PATTERN.search(fold_text(text)) is not None
 
 
+@lru_cache(maxsize=4096)
 def find_sport(text: str) -> SportId | None:
     """Return the supported sport that `text` names, unless it names several."""
     names = {match.lastgroup for match in SPORT_PATTERN.finditer(fold_text(text))}

@@ -93,14 +93,17 @@ def select_unconfirmed(listing: Listing, candidates: list[Candidate]) -> Candida
 
 
 def find_review_reason(
-    index: CandidateIndex, listing: Listing, claimed: Container[Candidate]
+    index: CandidateIndex,
+    listing: Listing,
+    candidates: list[Candidate],
+    claimed: Container[Candidate],
 ) -> tuple[ReviewReason, Candidate] | None:
     """Return why an unbound `listing` may still be a stored event, and that event.
 
-    `claimed` holds the events that other listings of the same file are bound to.
+    `candidates` is the result of `find_same_subject`, and `claimed` holds the events that other
+    listings of the same file are bound to.
     """
     subject, start_at = listing.subject, listing.start_at
-    candidates = find_same_subject(index, subject, start_at)
     if len(on_time := select_on_time(listing, candidates)) > 1:
         return ReviewReason.MULTIPLE_CANDIDATES, on_time[0]
     for candidate in candidates:

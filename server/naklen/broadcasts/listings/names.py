@@ -48,10 +48,12 @@ def parse_team_name(text: str) -> TeamName:
     return TeamName(tuple(significant or words), numbers, is_junior)
 
 
+@lru_cache(maxsize=65_536)
 def is_generic_word(word: str) -> bool:
     return len(word) < 2 or GENERIC_WORD_PATTERN.fullmatch(word) is not None
 
 
+@lru_cache(maxsize=65_536)
 def is_similar_name(first: TeamName, second: TeamName) -> bool:
     """Allow a sponsor, a shortened name, an abbreviation or a transliteration on either side."""
     if first.is_junior != second.is_junior:

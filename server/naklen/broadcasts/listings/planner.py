@@ -104,7 +104,9 @@ class Planner:
             self._skip(listing, "Dismissed in the review queue")
         elif self._is_replay(listing, candidates):
             self._skip(listing, "A replay")
-        elif finding := matcher.find_review_reason(self._index, listing, self._bound_listings):
+        elif finding := matcher.find_review_reason(
+            self._index, listing, candidates, self._bound_listings
+        ):
             self._queue(listing, *finding)
         elif listing.can_create_event:
             self._create_event(listing)

@@ -1,5 +1,6 @@
 """Converts a spreadsheet's rows to listings."""
 
+import re
 import unicodedata
 from collections.abc import Callable
 from datetime import datetime
@@ -24,6 +25,7 @@ from naklen.core.schemas import HttpsUrl
 from naklen.core.text import fold_text
 
 MAX_TEXT_LENGTH = 500
+CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x1f\x7f-\x9f\ud800-\udfff]")
 LINK_ADAPTER: TypeAdapter[str] = TypeAdapter(HttpsUrl)
 
 Value = TypeVar("Value")
@@ -33,7 +35,7 @@ def parse_text(cell: object) -> str:
     text = " ".join(unicodedata.normalize("NFC", str(cell)).split())
     if len(text) > MAX_TEXT_LENGTH:
         raise ValueError(f"must have at most {MAX_TEXT_LENGTH} characters")
-    if any(unicodedata.category(character) in ("Cc", "Cs") for character in set(text)):
+    if CONTROL_CHARACTER_PATTERN.search(text):
         raise ValueError("must not contain a control character")
     return text
 
