@@ -43,6 +43,8 @@ class Planner:
             self._correct_competition(candidate, rows)
         for listing in listings:
             self._reject_unknown_channel(listing)
+        # In file order, because a later row's link for a channel replaces an earlier row's.
+        self._plan.decisions = {listing: self._plan.decisions[listing] for listing in listings}
         return self._plan
 
     def _select_undecided(self, listings: Sequence[Listing]) -> list[Listing]:
