@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from datetime import datetime, timedelta
+from operator import attrgetter
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
@@ -31,6 +32,8 @@ SELECT_TIMELINE = select(
     Event.id,
     Event.sport_id,
     Event.competition_id,
+    Event.season_id,
+    Event.session_type,
     Event.status,
     Event.start_at,
     Event.is_start_time_confirmed,
@@ -42,9 +45,7 @@ def load_team_detail(session: Session, team_id: str) -> TeamDetail:
     if not teams:
         raise NotFoundError(f"No team has the id {team_id!r}")
     now = get_current_time()
-    # No ORDER BY or LIMIT: with them the planner may scan the start_at index of all events.
-    rows = session.execute(SELECT_TIMELINE.where(Event.participant_ids.op("@>")([team_id])))
-    timeline = sorted(rows, key=lambda row: (row.start_at, row.id))
+    timeline = load_timeline(session, team_id)
     upcoming_ids = [row.id for row in timeline if is_upcoming(row, now)][:MAX_UPCOMING_COUNT]
     finished_ids = [row.id for row in reversed(timeline) if row.status == EventStatus.FINISHED]
     recent_ids = finished_ids[:MAX_RECENT_COUNT]
@@ -67,6 +68,24 @@ def load_team_detail(session: Session, team_id: str) -> TeamDetail:
         form=compute_form(team_id, events),
         session_results=load_session_results(session, team_id, recent_ids),
     )
+
+
+def load_timeline(session: Session, team_id: str) -> list[AnyRow]:
+    """Return the team's events in playing order, as rows of `SELECT_TIMELINE`."""
+    get_order = attrgetter("start_at", "id")
+    # No ORDER BY or LIMIT: with them the planner may scan the start_at index of all events.
+    rows = list(session.execute(SELECT_TIMELINE.where(Event.participant_ids.op("@>")([team_id]))))
+    latest = max(rows, key=get_order, default=None)
+    if latest and latest.session_type:
+        # A session has participants only once it has results, so a driver gets the season's rest.
+        rows += session.execute(
+            SELECT_TIMELINE.where(
+                Event.season_id == latest.season_id,
+                Event.status != EventStatus.FINISHED,
+                Event.participant_ids == [],
+            )
+        )
+    return sorted(rows, key=get_order)
 
 
 def is_upcoming(event: AnyRow, now: datetime) -> bool:

@@ -2,7 +2,9 @@ from datetime import timedelta
 
 import pytest
 import time_machine
+from sqlalchemy import update
 
+from naklen.events.models import Event
 from naklen.standings.fixtures import order_rounds
 from naklen.standings.seasons import select_current_label
 from tests.standings.builders import FIRST_START, create_match, get_view
@@ -39,6 +41,17 @@ def test_each_season_says_which_views_have_data(client, ingest):
         ("2025/26", True, True, True, False),
         ("2024/25", False, False, True, True),
     ]
+
+
+def test_competition_lists_its_coming_events_that_have_no_season(client, services, ingest):
+    ingest(create_match(-5, "Aa - Bb"), create_match(5, "Cc - Dd"))
+    with services.begin_transaction() as session:
+        session.execute(update(Event).values(season_id=None))
+
+    with time_machine.travel(FIRST_START):
+        events = client.get("/competitions/super-lig").json()["events"]
+
+    assert [event["homeTeamId"] for event in events] == ["cc"]
 
 
 def test_competition_without_data_has_no_seasons(client):

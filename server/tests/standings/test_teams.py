@@ -6,6 +6,21 @@ import time_machine
 from tests.factories import create_record
 from tests.standings.builders import FIRST_START, create_match, create_matches
 
+RACE_RESULTS = [{"participant": f"Pilot {position}", "position": position} for position in (1, 7)]
+
+
+def create_race(day, **fields):
+    return create_record(
+        id=f"race-{day}",
+        competition="formula-1",
+        startAt=(FIRST_START + timedelta(days=day)).isoformat(),
+        home=None,
+        away=None,
+        title=f"Grand Prix {day}",
+        sessionType="race",
+        **fields,
+    )
+
 
 @pytest.fixture
 def get_team(client):
@@ -72,19 +87,15 @@ def test_team_without_events_is_still_described(get_team):
 
 
 def test_driver_has_a_position_in_each_recent_session(ingest, get_team):
-    results = [{"participant": f"Pilot {position}", "position": position} for position in (1, 7)]
-    ingest(
-        create_record(
-            competition="formula-1",
-            home=None,
-            away=None,
-            title="İstanbul GP",
-            status="finished",
-            results=results,
-        )
-    )
+    ingest(create_race(10, status="finished", results=RACE_RESULTS))
 
     driver = get_team("pilot-7-motorsport")
 
     (event_id,) = driver["recentEventIds"]
     assert driver["sessionResults"][event_id]["position"] == 7
+
+
+def test_drivers_upcoming_events_are_the_seasons_coming_sessions(ingest, get_team):
+    report = ingest(create_race(10, status="finished", results=RACE_RESULTS), create_race(25))
+
+    assert get_team("pilot-7-motorsport")["upcomingEventIds"] == [report.event_ids["race-25"]]
