@@ -1,12 +1,45 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import {
+  FilterChip,
   Glyph,
   MenuRow,
   ModalSheet,
   ThemedText,
   Touchable,
 } from '../../components/ui';
-import { createStylesHook, radii, spacing } from '../../theme';
+import { createStylesHook, GUTTER, radii, spacing } from '../../theme';
+
+/** More choices than this are drawn as chips, so that a season's 38 rounds fit on one screen. */
+const MAX_ROW_COUNT = 8;
+
+function ChoiceList({ choices, selectedKey, onSelect }) {
+  const styles = useStyles();
+  if (choices.length <= MAX_ROW_COUNT) {
+    return choices.map(({ key, title, subtitle }) => (
+      <MenuRow
+        key={key}
+        role="radio"
+        title={title}
+        subtitle={subtitle}
+        isChecked={key === selectedKey}
+        onPress={() => onSelect(key)}
+      />
+    ));
+  }
+  return (
+    <View style={styles.chips}>
+      {choices.map(({ key, title }) => (
+        <FilterChip
+          key={key}
+          title={title}
+          isSelected={key === selectedKey}
+          onPress={() => onSelect(key)}
+        />
+      ))}
+    </View>
+  );
+}
 
 /** Shows the selected one of `choices` (`{ key, title, subtitle? }`) and opens them in a sheet. */
 export function ChoicePill({
@@ -40,16 +73,11 @@ export function ChoicePill({
         title={sheetTitle}
         onClose={() => setIsOpen(false)}
       >
-        {choices.map(({ key, title, subtitle }) => (
-          <MenuRow
-            key={key}
-            role="radio"
-            title={title}
-            subtitle={subtitle}
-            isChecked={key === selectedKey}
-            onPress={() => selectChoice(key)}
-          />
-        ))}
+        <ChoiceList
+          choices={choices}
+          selectedKey={selectedKey}
+          onSelect={selectChoice}
+        />
       </ModalSheet>
     </>
   );
@@ -68,4 +96,11 @@ const useStyles = createStylesHook(colors => ({
     gap: 2,
   },
   title: { flexShrink: 1 },
+  chips: {
+    paddingHorizontal: GUTTER,
+    paddingTop: spacing.sm,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+  },
 }));

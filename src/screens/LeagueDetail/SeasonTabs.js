@@ -6,7 +6,7 @@ import { QueryBanner } from '../../components/QueryBanner';
 import { GlyphButton, UnderlineTabs } from '../../components/ui';
 import { getSportDefinition } from '../../sports';
 import { useQuery } from '../../store/queries/useQuery';
-import { createStylesHook } from '../../theme';
+import { createStylesHook, spacing } from '../../theme';
 import { Bracket } from './Bracket';
 import { Fixtures } from './Fixtures';
 import { Standings } from './Standings';
@@ -46,7 +46,9 @@ export function SeasonTabs({ competition, season, initialTab }) {
           <View style={styles.action}>
             <GlyphButton
               icon={
-                isExpanded ? 'table-column-remove' : 'table-column-plus-after'
+                isExpanded
+                  ? 'arrow-collapse-horizontal'
+                  : 'arrow-expand-horizontal'
               }
               size={22}
               color={isExpanded ? 'accent' : 'textSubdued'}
@@ -80,5 +82,5 @@ const useStyles = createStylesHook(colors => ({
   bar: { flexDirection: 'row' },
   tabs: { flex: 1 },
   action: { paddingRight: 6, borderBottomWidth: 1, borderColor: colors.border },
-  content: { flex: 1, paddingTop: 8 },
+  content: { flex: 1, paddingTop: spacing.sm },
 }));

@@ -20,7 +20,7 @@ function NextEventItem({ item }) {
   return (
     <>
       <SectionTitle
-        title={t(isInPlay(event) ? 'liveEvent' : 'nextEvent')}
+        title={t(isInPlay(event) ? 'liveEvent' : item.key)}
         trailing={
           <ThemedText variant="label" color="textSubdued">
             {formatDate(getEventDateKey(event), 'long', t)}

@@ -14,9 +14,19 @@ export function buildTeamItems(detail) {
   const hasSessions = Object.keys(detail.sessionResults).length > 0;
   const sections = [
     ...(nextEventId
-      ? [{ key: 'nextEvent', type: 'nextEvent', id: nextEventId }]
+      ? [
+          {
+            key: hasSessions ? 'nextSession' : 'nextEvent',
+            type: 'nextEvent',
+            id: nextEventId,
+          },
+        ]
       : []),
-    ...buildSection('upcomingEvents', 'event', laterEventIds),
+    ...buildSection(
+      hasSessions ? 'upcomingSessions' : 'upcomingEvents',
+      'event',
+      laterEventIds,
+    ),
     ...buildSection(
       hasSessions ? 'recentSessions' : 'recentEvents',
       'event',

@@ -1,7 +1,7 @@
 import groupBy from 'lodash/groupBy';
 
-export const TIE_WIDTH = 180;
-export const COLUMN_GAP = 24;
+export const TIE_WIDTH = 176;
+export const COLUMN_GAP = 20;
 const ROW_GAP = 16;
 const THIRD_PLACE_GAP = 48;
 const THIRD_PLACE = 'third_place';

@@ -27,7 +27,7 @@ test('only a tie whose next tie is known has a line', () => {
   ];
 
   expect(computeBracketLayout(ties, 0, TIE_HEIGHT).connectors).toBe(
-    'M180 42H192V92H204',
+    'M176 42H186V92H196',
   );
 });
 

@@ -1,18 +1,36 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual, useSelector } from 'react-redux';
 import { GlyphButton } from '../../../components/ui';
+import { selectEvents } from '../../../store/entities/selectors';
 import { spacing } from '../../../theme';
 import { getRoundName } from '../../../utils/names';
 import { ChoicePill } from '../ChoicePill';
 import { EventsByDay } from './EventsByDay';
 
-function RoundPicker({ rounds, round, currentRound, onSelect }) {
+/** A race weekend goes by its title, not by its number. */
+function selectMeetingTitles(state, eventIds) {
+  const sessions = eventIds
+    .map(id => selectEvents(state)[id])
+    .filter(event => event.sessionType);
+  return Object.fromEntries(sessions.map(event => [event.round, event.title]));
+}
+
+function RoundPicker({ fixtures, round, onSelect }) {
+  const { rounds, currentRound, eventIds } = fixtures;
+  const meetingTitles = useSelector(
+    state => selectMeetingTitles(state, eventIds),
+    shallowEqual,
+  );
   const { t } = useTranslation('leagues');
   const index = rounds.indexOf(round);
   const choices = rounds.map(key => ({
     key,
-    title: getRoundName({ round: key }, t) ?? t('fixtures.otherEvents'),
+    title:
+      (key && meetingTitles[key]) ??
+      getRoundName({ round: key }, t) ??
+      t('fixtures.otherEvents'),
     subtitle: key === currentRound ? t('fixtures.currentRound') : undefined,
   }));
   const getStepProps = targetIndex => ({
@@ -53,9 +71,8 @@ export function Fixtures({ query }) {
     <>
       {rounds.some(Boolean) && (
         <RoundPicker
-          rounds={rounds}
+          fixtures={query.data}
           round={round}
-          currentRound={currentRound}
           onSelect={setChosenRound}
         />
       )}

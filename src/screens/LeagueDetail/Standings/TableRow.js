@@ -7,14 +7,9 @@ import { TeamCrest } from '../../../components/TeamCrest';
 import { ThemedText, Touchable } from '../../../components/ui';
 import { useTeam } from '../../../store/entities/hooks';
 import { selectFavoriteIds } from '../../../store/records/selectors';
-import {
-  createStylesHook,
-  MIN_TOUCH_SIZE,
-  spacing,
-  useAppTheme,
-} from '../../../theme';
+import { createStylesHook, MIN_TOUCH_SIZE, useAppTheme } from '../../../theme';
 import { getTeamName } from '../../../utils/names';
-import { FORM_WIDTH, formatCell } from './columns';
+import { formatCell } from './columns';
 import { ZONE_COLORS } from './zoneColors';
 
 const HEADER_TEXT = {
@@ -42,7 +37,11 @@ export function TableHeader({ firstTeamId, plan }) {
         </ThemedText>
       ))}
       {plan.hasForm && (
-        <ThemedText {...HEADER_TEXT} align="center" style={styles.form}>
+        <ThemedText
+          {...HEADER_TEXT}
+          align="center"
+          style={{ width: plan.formWidth }}
+        >
           {t('form')}
         </ThemedText>
       )}
@@ -92,6 +91,8 @@ export function TableRow({ row, plan }) {
       <ThemedText
         variant="label"
         numberOfLines={1}
+        adjustsFontSizeToFit
+        minimumFontScale={0.8}
         style={[styles.name, plan.hasCrests && styles.afterCrest]}
       >
         {getTeamName(team, t, { isShort: true })}
@@ -108,7 +109,7 @@ export function TableRow({ row, plan }) {
         </ThemedText>
       ))}
       {plan.hasForm && (
-        <View style={styles.form}>
+        <View style={{ width: plan.formWidth }}>
           <FormBadges form={row.form} />
         </View>
       )}
@@ -119,7 +120,7 @@ export function TableRow({ row, plan }) {
 const useStyles = createStylesHook(colors => ({
   row: {
     minHeight: MIN_TOUCH_SIZE,
-    paddingRight: spacing.xs,
+    paddingRight: 6,
     flexDirection: 'row',
     alignItems: 'center',
   },
@@ -129,5 +130,4 @@ const useStyles = createStylesHook(colors => ({
   position: { width: 32, textAlign: 'center' },
   name: { flex: 1 },
   afterCrest: { marginLeft: 6 },
-  form: { width: FORM_WIDTH },
 }));

@@ -5,9 +5,11 @@ const CELL_PADDING = 8;
 const MAX_FONT_SCALE = 1.4;
 const MIN_NAME_WIDTH = 84;
 /** The gutters, the card's borders, the position and the row's padding. */
-const FIXED_WIDTH = 70;
+const FIXED_WIDTH = 72;
 const CREST_WIDTH = 26;
-export const FORM_WIDTH = 92;
+const FORM_BADGE_WIDTH = 18;
+/** The column's heading must fit. */
+const MIN_FORM_WIDTH = 44;
 
 /** Where a draw earns a point, goal difference says more than wins and losses do. */
 export function getCompactColumns(columnKeys) {
@@ -45,12 +47,13 @@ export function planTable(rows, columnKeys, showsForm, { width, fontScale }) {
   });
   const spareWidth =
     width - FIXED_WIDTH - MIN_NAME_WIDTH - sumBy(columns, 'width');
+  const formWidth =
+    FORM_BADGE_WIDTH * Math.max(0, ...rows.map(row => row.form.length));
   return {
     columns,
+    formWidth: Math.max(formWidth, MIN_FORM_WIDTH),
     hasCrests: spareWidth >= CREST_WIDTH,
     hasForm:
-      showsForm &&
-      spareWidth >= CREST_WIDTH + FORM_WIDTH &&
-      rows.some(row => row.form),
+      showsForm && formWidth > 0 && spareWidth >= CREST_WIDTH + formWidth,
   };
 }

@@ -12,6 +12,7 @@ import { TableHeader, TableRow } from './TableRow';
 
 /** A longer name, such as a conference's, is shown as the feed wrote it. */
 const MAX_GROUP_CODE_LENGTH = 2;
+const HEADER_INDICES = [0];
 
 function getGroupTitle(name, t) {
   if (name.length <= MAX_GROUP_CODE_LENGTH) {
@@ -47,6 +48,9 @@ export function Standings({ query, columnKeys, showsForm }) {
   const rows = query.data?.rows ?? [];
   const plan = planTable(rows, columnKeys, showsForm, useWindowDimensions());
 
+  const tables = Object.values(groupBy(rows, 'groupName'));
+  const isSingleTable = tables.length === 1 && !rows[0].groupName;
+
   const renderItem = ({ item }) =>
     item.type === 'title' ? (
       <SectionTitle title={getGroupTitle(item.groupName, t)} />
@@ -63,7 +67,8 @@ export function Standings({ query, columnKeys, showsForm }) {
   return (
     <QueryList
       query={query}
-      items={Object.values(groupBy(rows, 'groupName')).flatMap(buildTableItems)}
+      items={tables.flatMap(buildTableItems)}
+      stickyHeaderIndices={isSingleTable ? HEADER_INDICES : undefined}
       renderItem={renderItem}
       placeholderShape="line"
       emptyState={<NoMatches />}
