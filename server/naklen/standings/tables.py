@@ -85,8 +85,9 @@ def compute_rows(
     rows = []
     for position, team_id in enumerate(rank_teams(points, results, rule), start=1):
         tally = tallies[team_id]
+        # Not validated: a sum of valid scores can exceed the bounds set for a feed's figures.
         rows.append(
-            StandingRow(
+            StandingRow.model_construct(
                 season_id=season.id,
                 group_name=group_name,
                 team_id=team_id,

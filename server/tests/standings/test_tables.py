@@ -48,6 +48,12 @@ def test_match_without_a_final_result_gives_rows_of_zeros(client, ingest, fields
     assert [(row["played"], row["points"]) for row in get_rows(client)] == [(0, 0), (0, 0)]
 
 
+def test_largest_accepted_scores_still_give_a_table(client, ingest):
+    ingest(*create_matches(*["Aa 9999-0 Bb"] * 11))
+
+    assert get_rows(client)[0]["goalsFor"] == 11 * 9999
+
+
 def test_awarded_match_counts(client, ingest):
     ingest(create_match(0, "Aa 3-0 Bb", resultType="awarded"))
 
