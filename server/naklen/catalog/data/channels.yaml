@@ -71,3 +71,18 @@
 - {id: bcl-youtube, name: FIBA Şampiyonlar Ligi YouTube, short_name: BCL YT, platform: YouTube, color: "#CC0000", is_free_to_air: true}
 - {id: euroleague-women-youtube, name: EuroLeague Women YouTube, short_name: ELW YT, platform: YouTube, color: "#CC0000", is_free_to_air: true}
 - {id: usl-youtube, name: USL Championship YouTube, short_name: USL YT, platform: YouTube, color: "#CC0000", is_free_to_air: true}
+- {id: a-leagues-youtube, name: A-Leagues YouTube, short_name: A-Lg. YT, platform: YouTube, color: "#CC0000", is_free_to_air: true}
+- {id: lba-youtube, name: İtalya Basketbol Ligi YouTube, short_name: LBA YT, platform: YouTube, color: "#CC0000", is_free_to_air: true}
+- {id: plk-youtube, name: Polonya Basketbol Ligi YouTube, short_name: PLK YT, platform: YouTube, color: "#CC0000", is_free_to_air: true}
+- {id: dfb-youtube, name: DFB YouTube, short_name: DFB YT, platform: YouTube, color: "#CC0000", is_free_to_air: true, aliases: [Almanya FF YouTube, German Football YouTube]}
+- {id: fff-youtube, name: Fransa Futbol Federasyonu YouTube, short_name: FFF YT, platform: YouTube, color: "#CC0000", is_free_to_air: true, aliases: [Fransa FF YouTube]}
+- {id: bfu-youtube, name: Bulgaristan Futbol Federasyonu YouTube, short_name: BFU YT, platform: YouTube, color: "#CC0000", is_free_to_air: true, aliases: [Bulgaristan FF YouTube]}
+- {id: idman-tv-youtube, name: İdman TV YouTube, short_name: İdman YT, platform: YouTube, color: "#CC0000", is_free_to_air: true}
+- {id: sorkhabi-youtube, name: Sorkhabi YouTube, short_name: Sorkhabi, platform: YouTube, color: "#CC0000", is_free_to_air: true}
+
+# Azerbaijan's channels. Whether a match reaches Türkiye unencrypted varies, so a listing must say so.
+- {id: cbc-sport, name: CBC Sport, short_name: CBC Sport, platform: Azerbaycan, color: "#0F5E8C"}
+- {id: idman-tv, name: İdman TV, short_name: İdman TV, platform: Azerbaycan, color: "#1B6B4A", aliases: [İdman, İdman Azerbaycan]}
+- {id: ictimai-tv, name: İçtimai TV, short_name: İçtimai, platform: Azerbaycan, color: "#1F4E9E", aliases: [İctimai]}
+- {id: aztv, name: AzTV, short_name: AzTV, platform: Azerbaycan, color: "#14578F"}
+- {id: medeniyet-tv, name: Medeniyet TV, short_name: Medeniyet, platform: Azerbaycan, color: "#7A3B1E", aliases: [Mədəniyyət TV]}

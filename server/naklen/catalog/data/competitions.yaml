@@ -8,14 +8,14 @@
 - {id: conference-league, sport_id: football, name: Konferans Ligi, name_en: Conference League, country: EU, type: cup, has_bracket: true, aliases: [UEFA Konferans Ligi, UEFA Avrupa Konferans Ligi, UEFA Conference League]}
 - {id: turkiye-kupasi, sport_id: football, name: Türkiye Kupası, name_en: Turkish Cup, country: TR, type: cup, has_bracket: true, aliases: [Ziraat Türkiye Kupası, ZTK]}
 - {id: turkish-super-cup, sport_id: football, name: Süper Kupa, name_en: Turkish Super Cup, country: TR, type: cup, has_bracket: true, aliases: [Turkcell Süper Kupa, TFF Süper Kupa]}
-- {id: premier-league, sport_id: football, name: Premier Lig, name_en: Premier League, country: GB-ENG, type: league, aliases: [İngiltere Premier Lig, İngiltere Premier Ligi, EPL]}
-- {id: la-liga, sport_id: football, name: La Liga, country: ES, type: league, aliases: [İspanya La Liga, LaLiga, İspanya Ligi, Primera División]}
-- {id: serie-a, sport_id: football, name: Serie A, country: IT, type: league, aliases: [İtalya Serie A, İtalya Ligi]}
-- {id: bundesliga, sport_id: football, name: Bundesliga, country: DE, type: league, aliases: [Almanya Bundesliga, Almanya Ligi]}
-- {id: ligue-1, sport_id: football, name: Ligue 1, country: FR, type: league, aliases: [Fransa Ligue 1, Fransa Ligi, Fransa Lig 1]}
+- {id: premier-league, sport_id: football, name: Premier Lig, name_en: Premier League, country: GB-ENG, type: league, aliases: [İngiltere Premier Lig, İngiltere Premier Ligi, EPL, English Premier League]}
+- {id: la-liga, sport_id: football, name: La Liga, country: ES, type: league, aliases: [İspanya La Liga, LaLiga, İspanya Ligi, Primera División, Spain Primera División]}
+- {id: serie-a, sport_id: football, name: Serie A, country: IT, type: league, aliases: [İtalya Serie A, İtalya Ligi, Italian Serie A]}
+- {id: bundesliga, sport_id: football, name: Bundesliga, country: DE, type: league, aliases: [Almanya Bundesliga, Almanya Ligi, Deutsche Bundesliga]}
+- {id: ligue-1, sport_id: football, name: Ligue 1, country: FR, type: league, aliases: [Fransa Ligue 1, Fransa Ligi, Fransa Lig 1, French Ligue 1]}
 - {id: tff-1-lig, sport_id: football, name: 1. Lig, country: TR, type: league, aliases: [Trendyol 1. Lig, TFF 1. Lig]}
-- {id: eredivisie, sport_id: football, name: Eredivisie, country: NL, type: league, aliases: [Hollanda Eredivisie, Hollanda Ligi]}
-- {id: primeira-liga, sport_id: football, name: Portekiz Ligi, name_en: Primeira Liga, country: PT, type: league, aliases: [Portekiz Premier Lig, Liga Portugal, Portekiz Liga NOS]}
+- {id: eredivisie, sport_id: football, name: Eredivisie, country: NL, type: league, aliases: [Hollanda Eredivisie, Hollanda Ligi, Netherlands Eredivisie]}
+- {id: primeira-liga, sport_id: football, name: Portekiz Ligi, name_en: Primeira Liga, country: PT, type: league, aliases: [Portekiz Premier Lig, Liga Portugal, Portekiz Liga NOS, Portuguese Primeira Liga]}
 - {id: saudi-pro-league, sport_id: football, name: Suudi Pro Lig, name_en: Saudi Pro League, country: SA, type: league, aliases: [Suudi Arabistan Pro Lig, Suudi Arabistan Ligi]}
 - {id: nations-league, sport_id: football, name: Uluslar Ligi, name_en: Nations League, country: EU, type: cup, has_bracket: true, aliases: [UEFA Uluslar Ligi, UEFA Nations League]}
 - {id: world-cup-qualifiers-europe, sport_id: football, name: Dünya Kupası Avrupa Elemeleri, name_en: World Cup European Qualifiers, country: EU, type: cup, aliases: [Dünya Kupası Elemeleri, FIFA Dünya Kupası Avrupa Elemeleri]}
@@ -54,6 +54,7 @@
 - {id: danish-superliga, sport_id: football, name: Danimarka Ligi, name_en: Danish Superliga, country: DK, type: league, aliases: [Danimarka Süper Lig]}
 - {id: eliteserien, sport_id: football, name: Norveç Ligi, name_en: Eliteserien, country: "NO", type: league, aliases: [Norveç Eliteserien]}
 - {id: azerbaijan-premier-league, sport_id: football, name: Azerbaycan Premier Lig, name_en: Azerbaijan Premier League, country: AZ, type: league, aliases: [Azerbaycan Ligi]}
+- {id: iran-pro-league, sport_id: football, name: İran Ligi, name_en: Persian Gulf Pro League, country: IR, type: league, aliases: [İran Pro Lig]}
 - {id: mls, sport_id: football, name: MLS, country: US, type: league, aliases: [Major League Soccer, ABD MLS]}
 - {id: usl-championship, sport_id: football, name: USL Championship, country: US, type: league, aliases: [ABD USL Championship]}
 - {id: brasileirao, sport_id: football, name: Brezilya Serie A, name_en: Brasileirão, country: BR, type: league, aliases: [Brezilya Ligi]}
@@ -90,6 +91,8 @@
 - {id: basketball-bundesliga, sport_id: basketball, name: Almanya Basketbol Ligi, name_en: Basketball Bundesliga, country: DE, type: league, has_bracket: true, aliases: [BBL]}
 - {id: lnb-elite, sport_id: basketball, name: Fransa Basketbol Ligi, name_en: LNB Élite, country: FR, type: league, has_bracket: true, aliases: [LNB Pro A]}
 - {id: aba-league, sport_id: basketball, name: Adriyatik Ligi, name_en: ABA League, country: EU, type: league, has_bracket: true, aliases: [ABA Ligi]}
+- {id: polish-basketball-league, sport_id: basketball, name: Polonya Basketbol Ligi, name_en: Polish Basketball League, country: PL, type: league, has_bracket: true, aliases: [PLK]}
+- {id: azerbaijan-basketball-league, sport_id: basketball, name: Azerbaycan Basketbol Ligi, name_en: Azerbaijan Basketball League, country: AZ, type: league, has_bracket: true}
 - {id: ncaa-basketball, sport_id: basketball, name: NCAA Basketbol, name_en: NCAA Basketball, country: US, type: league, aliases: [NCAA]}
 
 - {id: sultanlar-ligi, sport_id: volleyball, name: Sultanlar Ligi, country: TR, type: league, gender: women, aliases: [Vodafone Sultanlar Ligi]}
@@ -173,6 +176,6 @@
 - {id: other-volleyball, sport_id: volleyball, name: Diğer, name_en: Other, country: WORLD, type: series}
 - {id: other-tennis, sport_id: tennis, name: Diğer, name_en: Other, country: WORLD, type: series}
 - {id: other-handball, sport_id: handball, name: Diğer, name_en: Other, country: WORLD, type: series}
-- {id: other-mma, sport_id: mma, name: Diğer, name_en: Other, country: WORLD, type: series}
+- {id: other-mma, sport_id: mma, name: Diğer, name_en: Other, country: WORLD, type: series, aliases: [MMA Kafes Dövüşü]}
 - {id: other-american-football, sport_id: american_football, name: Diğer, name_en: Other, country: WORLD, type: series}
 - {id: other-motorsport, sport_id: motorsport, name: Diğer, name_en: Other, country: WORLD, type: series}
