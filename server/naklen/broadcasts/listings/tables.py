@@ -122,10 +122,14 @@ def read_workbook(content: bytes) -> dict[str | None, list[Sequence[object]]]:
             for sheet in workbook.worksheets:
                 # Some writers store wrong dimensions, which would cut off rows.
                 sheet.reset_dimensions()
-                rows = sheet.iter_rows(max_col=MAX_COLUMN_COUNT, values_only=True)
-                head: list[Sequence[object]] = list(islice(rows, MAX_HEADER_ROW))
-                if sheet.sheet_state == "visible" and any(map(find_columns, head)):
-                    tables[sheet.title] = head + limit_records(rows, remaining_count - len(head))
+                head = sheet.iter_rows(
+                    max_row=MAX_HEADER_ROW, max_col=MAX_COLUMN_COUNT, values_only=True
+                )
+                columns = next(filter(None, map(find_columns, head)), None)
+                if columns and sheet.sheet_state == "visible":
+                    column_count = max(index for _, index in columns) + 1
+                    rows = sheet.iter_rows(max_col=column_count, values_only=True)
+                    tables[sheet.title] = limit_records(rows, remaining_count)
                     remaining_count -= len(tables[sheet.title])
     except WORKBOOK_ERRORS as error:
         if isinstance(error.__cause__ or error, DefusedXmlException):
@@ -135,7 +139,7 @@ def read_workbook(content: bytes) -> dict[str | None, list[Sequence[object]]]:
 
 
 def limit_records(records: Iterable[Sequence[object]], max_count: int) -> list[Sequence[object]]:
-    limited = list(islice(records, max(max_count, 0) + 1))
+    limited = list(islice(records, max_count + 1))
     if len(limited) > max_count:
         raise TooLargeError(f"The spreadsheet exceeds {MAX_ROW_COUNT} rows")
     return limited
