@@ -9,5 +9,6 @@ export const americanFootball = defineSport({
   standingsColumns: ['won', 'lost', 'drawn', 'goalsFor', 'goalsAgainst'],
   periods: { type: 'quarter', count: 4, minutes: 15 },
   formatClock: formatPeriodClock,
+  goalIcon: 'football',
   summarySections: ['scoreTable', 'timeline', 'keyStats'],
 });

@@ -16,8 +16,10 @@ import { listTotalColumn, listPeriodColumns } from './scoreColumns';
  * @property {Function} listRowColumns `(event)` gives the score columns of a list row.
  * @property {Function} listTableColumns `(event, periods, t)` gives those of the score table.
  * @property {string[]} summarySections Keys of Match Detail's summary sections, in order.
+ * @property {string} goalIcon The ball beside a goal on the timeline.
  * @property {string} finishedKey The key in `sports:phases` for a finished event.
  * @property {string} venueKey The key in `match:info` that names the venue.
+ * @property {boolean} hasWideRow Whether a row with no channel to show uses that column's room.
  * @property {boolean} hasPitch Whether lineups with a formation are drawn on a football pitch.
  * @property {boolean} hasAggregate Whether a two-legged tie is decided by the sum of its scores.
  */
@@ -25,8 +27,10 @@ const DEFAULTS = {
   formatClock: formatMinuteClock,
   listRowColumns: listTotalColumn,
   listTableColumns: listPeriodColumns,
+  goalIcon: 'soccer',
   finishedKey: 'finished',
   venueKey: 'venue',
+  hasWideRow: false,
   hasPitch: false,
   hasAggregate: false,
 };

@@ -11,5 +11,6 @@ export const mma = defineSport({
   formatClock: formatPeriodClock,
   venueKey: 'arena',
   summarySections: ['fightResult', 'keyStats'],
+  hasWideRow: true,
   finishedKey: 'ended',
 });

@@ -10,5 +10,6 @@ export const motorsport = defineSport({
   formatClock: formatLapClock,
   venueKey: 'circuit',
   summarySections: ['classification', 'sessions'],
+  hasWideRow: true,
   finishedKey: 'ended',
 });

@@ -6,18 +6,8 @@ export const getOpposingSide = side => (side === 'home' ? 'away' : 'home');
 
 export const formatScore = ({ home, away }) => `${home}-${away}`;
 
-/** The score. An event that was decided without one, such as a fight, gets the letters W and L. */
-export function getHeadlineScore({ homeScore, awayScore, winner }, t) {
-  if (homeScore !== null) {
-    return { home: homeScore, away: awayScore };
-  }
-  return (
-    winner && {
-      [winner]: t('sports:outcomes.win.letter'),
-      [getOpposingSide(winner)]: t('sports:outcomes.loss.letter'),
-    }
-  );
-}
+export const getScore = ({ homeScore, awayScore }) =>
+  homeScore === null ? null : { home: homeScore, away: awayScore };
 
 /** Returns `win`, `draw` or `loss` for a finished event. */
 export function getOutcome(event, teamId) {

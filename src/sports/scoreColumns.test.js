@@ -26,7 +26,7 @@ test.each([
     [6, 2, '40'],
   ],
   [
-    'a fourth tennis set replaces the earlier ones with the sets won',
+    'a long tennis match replaces its earlier sets with the sets won',
     'tennis',
     {
       homeScore: 2,

@@ -8,7 +8,7 @@ import {
 } from './scoreColumns';
 
 /** A row has no room for more sets beside the points and a channel. */
-const MAX_LIVE_ROW_SET_COUNT = 3;
+const MAX_LIVE_ROW_SET_COUNT = 2;
 
 const listPointsColumn = ({ game }) =>
   game
@@ -51,5 +51,6 @@ export const tennis = defineSport({
   listTableColumns,
   venueKey: 'court',
   summarySections: ['scoreTable', 'keyStats'],
+  hasWideRow: true,
   finishedKey: 'ended',
 });

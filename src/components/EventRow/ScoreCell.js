@@ -27,8 +27,10 @@ export function ScoreCell(props) {
     kind === 'points' ? 2 : String(Math.max(column.home, column.away)).length;
   const hasLostTiebreak =
     kind === 'period' && tiebreak?.[side] < tiebreak?.[getOpposingSide(side)];
+  const hasLongTiebreak =
+    kind === 'period' && Math.min(tiebreak?.home, tiebreak?.away) >= 10;
   return (
-    <View style={styles.cell}>
+    <View style={[styles.cell, hasLongTiebreak && styles.wideCell]}>
       {kind === 'total' && (
         <ScoreHighlight eventId={event.id} score={column[side]} />
       )}
@@ -56,6 +58,7 @@ export function ScoreCell(props) {
 
 const styles = StyleSheet.create({
   cell: { justifyContent: 'center' },
+  wideCell: { marginRight: spacing.sm },
   tiebreak: {
     position: 'absolute',
     left: '100%',

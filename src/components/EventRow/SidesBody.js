@@ -4,10 +4,20 @@ import { getSportDefinition } from '../../sports';
 import { describeFight, hasUnscoredWinner, SIDES } from '../../sports/results';
 import { spacing } from '../../theme';
 import { getTeamName } from '../../utils/names';
+import { CountryFlag } from '../CountryFlag';
 import { TeamCrest } from '../TeamCrest';
 import { Glyph, ThemedText } from '../ui';
 import { ScoreCell } from './ScoreCell';
 import { ServerMark } from './ServerMark';
+
+/** As on a tennis or MMA scoreboard, an athlete has a flag where the country is known. */
+function SideEmblem({ team }) {
+  return team.kind === 'athlete' && team.countryCode && !team.crestUrl ? (
+    <CountryFlag countryCode={team.countryCode} size={22} />
+  ) : (
+    <TeamCrest team={team} />
+  );
+}
 
 /** A side's crest and name, marked if it serves or has won without outscoring the other. */
 export function SideName({ event, side, team }) {
@@ -15,7 +25,7 @@ export function SideName({ event, side, team }) {
   const hasLost = event.winner && event.winner !== side;
   return (
     <View style={styles.side}>
-      <TeamCrest team={team} />
+      <SideEmblem team={team} />
       <View style={styles.markedName}>
         <ThemedText
           color={hasLost ? 'textSubdued' : 'text'}

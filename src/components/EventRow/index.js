@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { getSportDefinition } from '../../sports';
 import {
   useCompetition,
   useEvent,
@@ -36,6 +37,12 @@ export const EventRow = memo(function EventRowContent({
   };
   const competition = useCompetition(event.competitionId);
   const status = getStatusLabel(event, phase, t);
+  const isWatchable = isWatchablePhase(phase);
+  const hasChannelText =
+    isWatchable && (event.broadcasts.length > 0 || event.hasNoBroadcast);
+  const hasChannelColumn =
+    showsChannel &&
+    (hasChannelText || !getSportDefinition(event.sportId).hasWideRow);
 
   return (
     <View testID="event-row" style={styles.row}>
@@ -66,8 +73,8 @@ export const EventRow = memo(function EventRowContent({
           )}
         </View>
       </Touchable>
-      {showsChannel && (
-        <ChannelColumn event={event} isWatchable={isWatchablePhase(phase)} />
+      {hasChannelColumn && (
+        <ChannelColumn event={event} isWatchable={isWatchable} />
       )}
     </View>
   );

@@ -2,6 +2,7 @@ import { getSportDefinition } from '../../sports';
 import {
   describeFight,
   formatScore,
+  getScore,
   hasUnscoredWinner,
 } from '../../sports/results';
 import { formatTime } from '../../utils/dates';
@@ -77,8 +78,7 @@ export function describeWinner(event, teams, t) {
 export function describeEvent(event, teams, status, t) {
   return [
     getEventTitle(event, teams.home, teams.away, t),
-    event.homeScore !== null &&
-      formatScore({ home: event.homeScore, away: event.awayScore }),
+    event.homeScore !== null && formatScore(getScore(event)),
     joinStatusLabel(status),
     describeWinner(event, teams, t),
     event.fight && describeFight(event.fight, t),

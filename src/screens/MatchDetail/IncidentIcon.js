@@ -29,7 +29,7 @@ export function IncidentIcon({ incident, sport, size = 20 }) {
   }
   return (
     <Glyph
-      name={sport.icon}
+      name={sport.goalIcon}
       size={size}
       {...(incident.isCancelled ? CANCELLED_GLYPH : GLYPHS[incident.type])}
     />

@@ -5,6 +5,7 @@ import { ChannelSwatch } from '../../components/ChannelSwatch';
 import { MenuRow, Panel } from '../../components/ui';
 import { useWatchLink } from '../../components/useWatchLink';
 import { useChannel } from '../../store/entities/hooks';
+import { isWatchablePhase } from '../../utils/eventPhase';
 import { getLocalName } from '../../utils/names';
 import { formatStart } from './header/headline';
 import { PanelHeading } from './PanelHeading';
@@ -48,21 +49,25 @@ export function InfoTab({ match }) {
   const { broadcasts, hasNoBroadcast, competitionId, seasonId } = match.event;
   return (
     <>
-      <Panel>
-        <PanelHeading title={t('info.broadcasts')} />
-        {broadcasts.map(broadcast => (
-          <BroadcastRow key={broadcast.channelId} broadcast={broadcast} />
-        ))}
-        {broadcasts.length === 0 && (
-          <MenuRow
-            icon="television-off"
-            color="textSubdued"
-            title={t(
-              hasNoBroadcast ? 'common:broadcast.none' : 'info.noBroadcastYet',
-            )}
-          />
-        )}
-      </Panel>
+      {(broadcasts.length > 0 || isWatchablePhase(match.phase)) && (
+        <Panel>
+          <PanelHeading title={t('info.broadcasts')} />
+          {broadcasts.map(broadcast => (
+            <BroadcastRow key={broadcast.channelId} broadcast={broadcast} />
+          ))}
+          {broadcasts.length === 0 && (
+            <MenuRow
+              icon="television-off"
+              color="textSubdued"
+              title={t(
+                hasNoBroadcast
+                  ? 'common:broadcast.none'
+                  : 'info.noBroadcastYet',
+              )}
+            />
+          )}
+        </Panel>
+      )}
       <Panel>
         <PanelHeading title={t('info.details')} />
         <MenuRow

@@ -20,7 +20,7 @@ function selectTint(team, colors) {
 
 /** A tint close to the text's colour is fainter, so that the text keeps its contrast. */
 const getOpacity = (tint, colors) =>
-  getContrastRatio(tint, colors.text) >= 4.5 ? 0.55 : 0.28;
+  getContrastRatio(tint, colors.text) >= 4.5 ? 0.7 : 0.28;
 
 /** A glow of each side's colour in the header's upper corners. */
 export function Backdrop({ match, height }) {

@@ -1,25 +1,32 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { ScoreHighlight } from '../../../components/EventRow/ScoreHighlight';
 import { describeWinner } from '../../../components/EventRow/statusLabel';
 import { LiveDot } from '../../../components/LiveDot';
 import { TeamCrest } from '../../../components/TeamCrest';
 import { Glyph, ThemedText, Touchable } from '../../../components/ui';
 import { formatScore } from '../../../sports/results';
-import { useEvent } from '../../../store/entities/hooks';
+import { selectEvents } from '../../../store/entities/selectors';
 import { createStylesHook, GUTTER, radii, spacing } from '../../../theme';
 import { formatTime } from '../../../utils/dates';
 import { isWatchablePhase } from '../../../utils/eventPhase';
 import { getTeamName, translateKey } from '../../../utils/names';
 import { hasSides, isLive } from '../useMatch';
-import { getAggregate } from './aggregate';
+import { getAggregate, isFirstLegOf } from './aggregate';
 import { getHeadline } from './headline';
 import { WatchButton } from './WatchButton';
 
-/** A longer score, such as 102–98, leaves the names too little room at full size. */
-const MAX_LARGE_SCORE_LENGTH = 3;
 const MAX_FULL_NAME_LENGTH = 20;
+
+/** A longer score, such as 108–104, is smaller, so that the names keep their room. */
+function getScoreStyle(text, styles) {
+  if (text.length <= 3) {
+    return styles.shortScore;
+  }
+  return text.length <= 5 ? styles.mediumScore : styles.longScore;
+}
 
 function StatusPill({ match, text }) {
   const styles = useStyles();
@@ -65,8 +72,13 @@ function SidesHeadline({ match }) {
   const { event, teams, detail, sport } = match;
   const { score, placeholder, status } = getHeadline(match, t);
   const text = score ? `${score.home}–${score.away}` : placeholder;
-  const lastMeeting = useEvent(detail?.meetingIds[0]);
-  const aggregate = sport.hasAggregate && getAggregate(event, lastMeeting);
+  const firstLeg = useSelector(state =>
+    detail?.meetingIds
+      .map(id => selectEvents(state)[id])
+      .find(meeting => isFirstLegOf(event, meeting)),
+  );
+  const aggregate =
+    sport.hasAggregate && firstLeg && getAggregate(event, firstLeg);
   const notes = [
     aggregate && t('match:aggregate', { score: formatScore(aggregate) }),
     describeWinner(event, teams, t),
@@ -81,11 +93,9 @@ function SidesHeadline({ match }) {
             <ThemedText
               testID="header-score"
               variant="scoreboard"
-              style={
-                text.length > MAX_LARGE_SCORE_LENGTH
-                  ? styles.longScore
-                  : styles.score
-              }
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              style={getScoreStyle(text, styles)}
             >
               {text}
             </ThemedText>
@@ -158,8 +168,9 @@ const useStyles = createStylesHook(colors => ({
     alignItems: 'center',
     gap: spacing.xs,
   },
-  score: { letterSpacing: 4, paddingLeft: 4 },
-  longScore: { fontSize: 34 },
+  shortScore: { letterSpacing: 4, paddingLeft: 4 },
+  mediumScore: { fontSize: 36 },
+  longScore: { fontSize: 28 },
   session: { alignItems: 'center', gap: spacing.xs },
   pill: {
     maxWidth: '100%',

@@ -1,17 +1,15 @@
-/** The sum of both legs if `event` is the second leg after `previous`, else null. */
-export function getAggregate(event, previous) {
-  const isKnockout =
-    /^(playoff|round_of_\d+|quarter_final|semi_final|final)$/.test(event.round);
-  const isSecondLeg =
-    isKnockout &&
-    previous?.seasonId === event.seasonId &&
-    previous.round === event.round &&
-    previous.homeTeamId === event.awayTeamId &&
-    previous.homeScore !== null;
-  return isSecondLeg
-    ? {
-        home: (event.homeScore ?? 0) + previous.awayScore,
-        away: (event.awayScore ?? 0) + previous.homeScore,
-      }
-    : null;
-}
+const KNOCKOUT_ROUND_PATTERN =
+  /^(playoff|round_of_\d+|quarter_final|semi_final|final)$/;
+
+/** Whether `meeting`, an earlier result between the same sides, opened the tie of `event`. */
+export const isFirstLegOf = (event, meeting) =>
+  KNOCKOUT_ROUND_PATTERN.test(event.round) &&
+  meeting.seasonId === event.seasonId &&
+  meeting.round === event.round &&
+  meeting.homeTeamId === event.awayTeamId &&
+  meeting.homeScore !== null;
+
+export const getAggregate = (secondLeg, firstLeg) => ({
+  home: (secondLeg.homeScore ?? 0) + firstLeg.awayScore,
+  away: (secondLeg.awayScore ?? 0) + firstLeg.homeScore,
+});

@@ -1,5 +1,5 @@
 import { createEvent } from '../../../testing/fixtures';
-import { getAggregate } from './aggregate';
+import { getAggregate, isFirstLegOf } from './aggregate';
 
 const secondLeg = createEvent({
   round: 'quarter_final',
@@ -19,18 +19,20 @@ test('2-1 away and then 1-0 at home add up to 2-2', () => {
 });
 
 test.each([
-  ['no earlier meeting', secondLeg, undefined],
+  ['the reverse match of the same round', true, secondLeg, firstLeg],
   [
-    'a meeting in another season',
+    'a match of another season',
+    false,
     secondLeg,
     { ...firstLeg, seasonId: 'other' },
   ],
-  ['a meeting in another round', secondLeg, { ...firstLeg, round: '3' }],
+  ['a match of another round', false, secondLeg, { ...firstLeg, round: '3' }],
   [
-    'a group-stage return match',
+    'a reverse match in the group stage',
+    false,
     { ...secondLeg, round: 'group_stage' },
     { ...firstLeg, round: 'group_stage' },
   ],
-])('%s gives no aggregate', (_name, event, previous) => {
-  expect(getAggregate(event, previous)).toBeNull();
+])('%s is the first leg: %s', (_name, expected, event, meeting) => {
+  expect(isFirstLegOf(event, meeting)).toBe(expected);
 });

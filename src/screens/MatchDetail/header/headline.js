@@ -2,34 +2,39 @@ import {
   getStatusLabel,
   joinStatusLabel,
 } from '../../../components/EventRow/statusLabel';
-import { getHeadlineScore } from '../../../sports/results';
+import { getScore } from '../../../sports/results';
 import { formatDate, formatTime, getEventDateKey } from '../../../utils/dates';
 
 const TIMED_PHASES = ['upcoming', 'onAir', 'aired'];
 
 /** The header has room for the words that a row abbreviates. */
-function formatStatus({ event, phase, sport }, t) {
+const FULL_STATUS_KEYS = {
+  'sports:phases.halftime': 'match:statuses.halftime',
+  'sports:phases.finished': 'match:statuses.finished',
+  'sports:phases.postponed': 'match:statuses.postponed',
+  'sports:phases.cancelled': 'match:statuses.cancelled',
+};
+
+function formatStatus({ event, phase }, t) {
   if (phase === 'upcoming') {
     return formatDate(getEventDateKey(event), 'dayMonth', t);
   }
-  const label = joinStatusLabel(getStatusLabel(event, phase, t));
-  const isPlainResult = !event.resultType && sport.finishedKey === 'finished';
-  if (
-    (phase === 'finished' && !isPlainResult) ||
-    (phase === 'halftime' && !sport.periods?.count) ||
-    event.shootoutScore
-  ) {
-    return label;
+  if (TIMED_PHASES.includes(phase)) {
+    return t(`match:statuses.${phase}`);
   }
-  return t(`match:statuses.${phase}`, { defaultValue: label });
+  const translateInFull = (key, values) =>
+    t(FULL_STATUS_KEYS[key] ?? key, values);
+  return joinStatusLabel(getStatusLabel(event, phase, translateInFull));
 }
 
 /** Returns the header's `score`, or else a `placeholder` for it, and the `status` below. */
 export function getHeadline(match, t) {
   const { event, phase } = match;
   return {
-    score: getHeadlineScore(event, t),
-    placeholder: TIMED_PHASES.includes(phase) ? formatTime(event.startAt) : '–',
+    score: getScore(event),
+    placeholder: TIMED_PHASES.includes(phase)
+      ? formatTime(event.startAt)
+      : t('match:versus'),
     status: formatStatus(match, t),
   };
 }

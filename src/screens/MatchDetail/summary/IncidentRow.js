@@ -109,7 +109,7 @@ const useStyles = createStylesHook(colors => ({
     gap: spacing.sm,
   },
   reversed: { flexDirection: 'row-reverse' },
-  minute: { minWidth: 26 },
+  minute: { minWidth: 36 },
   icon: { width: 22, alignItems: 'center' },
   score: {
     paddingHorizontal: 7,

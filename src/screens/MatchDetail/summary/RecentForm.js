@@ -4,7 +4,12 @@ import { View } from 'react-native';
 import { describeEvent } from '../../../components/EventRow/statusLabel';
 import { TeamCrest } from '../../../components/TeamCrest';
 import { Panel, ThemedText, Touchable } from '../../../components/ui';
-import { formatScore, getOutcome, SIDES } from '../../../sports/results';
+import {
+  formatScore,
+  getOutcome,
+  getScore,
+  SIDES,
+} from '../../../sports/results';
 import { useEvent, useTeam } from '../../../store/entities/hooks';
 import { createStylesHook, radii, spacing, useAppTheme } from '../../../theme';
 import { getTeamName } from '../../../utils/names';
@@ -43,7 +48,7 @@ function FormResult({ eventId, teamId }) {
       </View>
       {event.homeScore !== null && (
         <ThemedText variant="detail" color="textSubdued">
-          {formatScore({ home: event.homeScore, away: event.awayScore })}
+          {formatScore(getScore(event))}
         </ThemedText>
       )}
     </Touchable>

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   getStatusLabel,
   joinStatusLabel,
 } from '../../../components/EventRow/statusLabel';
-import { MenuRow, Panel } from '../../../components/ui';
+import { Glyph, MenuRow, Panel } from '../../../components/ui';
 import { useEvent, useEventPhase } from '../../../store/entities/hooks';
+import { spacing } from '../../../theme';
 import { formatDate, getEventDateKey } from '../../../utils/dates';
 import { translateKey } from '../../../utils/names';
 import { PanelHeading } from '../PanelHeading';
@@ -25,6 +27,9 @@ function SessionRow({ eventId, isCurrent }) {
       subtitle={formatDate(getEventDateKey(event), 'long', t)}
       value={joinStatusLabel(getStatusLabel(event, phase, t))}
       color={isCurrent ? 'accent' : 'text'}
+      trailing={
+        isCurrent && <Glyph name="check" color="accent" style={styles.check} />
+      }
       onPress={isCurrent ? undefined : () => navigation.setParams({ eventId })}
     />
   );
@@ -42,3 +47,5 @@ export function Sessions({ match }) {
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({ check: { marginHorizontal: spacing.sm } });
