@@ -28,7 +28,9 @@ function SessionRow({ eventId, isCurrent }) {
       value={joinStatusLabel(getStatusLabel(event, phase, t))}
       color={isCurrent ? 'accent' : 'text'}
       trailing={
-        isCurrent && <Glyph name="check" color="accent" style={styles.check} />
+        isCurrent && (
+          <Glyph name="circle-medium" color="accent" style={styles.marker} />
+        )
       }
       onPress={isCurrent ? undefined : () => navigation.setParams({ eventId })}
     />
@@ -48,4 +50,4 @@ export function Sessions({ match }) {
   );
 }
 
-const styles = StyleSheet.create({ check: { marginHorizontal: spacing.sm } });
+const styles = StyleSheet.create({ marker: { marginHorizontal: spacing.sm } });
