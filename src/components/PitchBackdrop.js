@@ -14,8 +14,8 @@ import { useAppTheme } from '../theme';
 const MARKINGS_PATH =
   'M180 0V240M0 50H52V190H0M0 88H20V152H0M52 96a32 32 0 0 1 0 48M360 50H308V190H360M360 88H340V152H360M308 96a32 32 0 0 0 0 48';
 
-/** Fills its parent with a football pitch's markings on a wash of the accent colour. */
-export function PitchBackdrop() {
+/** Fills its parent with a wash of the accent colour. Markings are for areas with no small text. */
+export function PitchBackdrop({ hasMarkings = false }) {
   const { colors } = useAppTheme();
   const gradientId = useId();
   return (
@@ -33,15 +33,17 @@ export function PitchBackdrop() {
           </LinearGradient>
         </Defs>
         <Rect width="360" height="240" fill={`url(#${gradientId})`} />
-        <G
-          fill="none"
-          stroke={colors.accent}
-          strokeOpacity={0.16}
-          strokeWidth={1.5}
-        >
-          <Path d={MARKINGS_PATH} />
-          <Circle cx="180" cy="120" r="44" />
-        </G>
+        {hasMarkings && (
+          <G
+            fill="none"
+            stroke={colors.accent}
+            strokeOpacity={0.16}
+            strokeWidth={1.5}
+          >
+            <Path d={MARKINGS_PATH} />
+            <Circle cx="180" cy="120" r="44" />
+          </G>
+        )}
       </Svg>
     </View>
   );

@@ -43,7 +43,7 @@ export function PromotionLayout({
       <StackHeader title={headerTitle} />
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.hero}>
-          <PitchBackdrop />
+          <PitchBackdrop hasMarkings />
           {artwork}
         </View>
         <ThemedText variant="screenTitle" role="heading">

@@ -79,7 +79,8 @@ export function listAdoptionEdits(state, userId) {
   const changedNames = SETTING_NAMES.filter(
     name => !isEqual(settings[name], DEFAULT_SETTINGS[name]),
   );
-  return isAdoptable(settings, userId) && changedNames.length > 0
+  const hasChanges = settings.updatedAt !== null && changedNames.length > 0;
+  return hasChanges && isAdoptable(settings, userId)
     ? [...recordEdits, createSettingsEdit(settings, changedNames)]
     : recordEdits;
 }
