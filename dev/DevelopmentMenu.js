@@ -1,6 +1,5 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { TextInput, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { FilterChip, ModalSheet, SectionTitle } from '../src/components/ui';
 import { useServices } from '../src/services/context';
@@ -63,7 +62,7 @@ export function DevelopmentMenu({ subscribeToRequests }) {
   return (
     <ModalSheet isOpen title="Development" onClose={closeMenu}>
       <SectionTitle title="Test user and store account" />
-      <BottomSheetTextInput
+      <TextInput
         aria-label="Test user"
         value={options.username}
         onChangeText={text =>

@@ -67,7 +67,7 @@ const useStyles = createStylesHook(colors => ({
   },
   hero: {
     flexGrow: 1,
-    maxHeight: 320,
+    maxHeight: 400,
     padding: spacing.lg,
     borderRadius: radii.sheet,
     overflow: 'hidden',

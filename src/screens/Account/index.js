@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { DeleteAccountRow } from '../../components/DeleteAccountRow';
 import { PitchBackdrop } from '../../components/PitchBackdrop';
 import { PlusRow } from '../../components/PlusRow';
 import { Screen } from '../../components/Screen';
@@ -17,7 +18,6 @@ import { useGoBackWhen } from '../../navigation/useGoBackWhen';
 import { selectUser } from '../../store/account/slice';
 import { spacing } from '../../theme';
 import { formatDate } from '../../utils/dates';
-import { DeleteAccountRow } from './DeleteAccountRow';
 import { SignOutRow } from './SignOutRow';
 import { SyncPanel } from './SyncPanel';
 

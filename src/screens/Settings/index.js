@@ -6,6 +6,7 @@ import { useBottomClearance } from '../../navigation/useBottomClearance';
 import { AboutSection } from './AboutSection';
 import { AccountSection } from './AccountSection';
 import { AlertsSection } from './AlertsSection';
+import { DeleteAccountSection } from './DeleteAccountSection';
 import { PreferencesSection } from './PreferencesSection';
 
 export function SettingsScreen() {
@@ -22,6 +23,7 @@ export function SettingsScreen() {
         <PreferencesSection />
         <AlertsSection />
         <AboutSection />
+        <DeleteAccountSection />
       </ScrollView>
     </Screen>
   );

@@ -2,20 +2,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { InlineNotice } from '../../components/InlineNotice';
-import {
-  ActionButton,
-  MenuRow,
-  ModalSheet,
-  ThemedText,
-} from '../../components/ui';
-import { useAccountFailure } from '../../store/account/hooks';
+import { InlineNotice } from './InlineNotice';
+import { ActionButton, MenuRow, ModalSheet, ThemedText } from './ui';
+import { useAccountFailure } from '../store/account/hooks';
 import {
   deletionRequested,
   selectPendingOperation,
-} from '../../store/account/slice';
-import { selectIsPlusActive } from '../../store/plus/slice';
-import { GUTTER, spacing } from '../../theme';
+} from '../store/account/slice';
+import { selectIsPlusActive } from '../store/plus/slice';
+import { GUTTER, spacing } from '../theme';
 
 function DeletionConfirmation({ onCancel }) {
   const { t } = useTranslation('account');
