@@ -5,11 +5,13 @@ import gzip
 import hashlib
 import time
 from collections import OrderedDict
-from collections.abc import Callable, Collection
+from collections.abc import Callable, Collection, Coroutine
 from dataclasses import dataclass
+from typing import Any
 
 from fastapi import Request, Response
 from fastapi.concurrency import run_in_threadpool
+from fastapi.routing import APIRoute
 from pydantic import BaseModel
 from sqlalchemy.orm import Session
 
@@ -39,6 +41,7 @@ class Entry:
     started_at: float
     change_count: int
     quarter_hour: int
+    body: EncodedBody | None = None
     byte_count: int = 0
 
 
@@ -70,6 +73,14 @@ class ResponseCache:
         for event_id in event_ids:
             for key in list(self._keys_by_event_id.get(event_id, ())):
                 self._remove_entry(key)
+
+    def find_body(self, key: str) -> EncodedBody | None:
+        """Return the body of `key` if it is loaded and fresh."""
+        entry = self._entries.get(key)
+        if entry is None or entry.body is None or not self._is_fresh(entry, time.monotonic()):
+            return None
+        self._entries.move_to_end(key)
+        return entry.body
 
     async def get_body(
         self, key: str, load: LoadResponse, event_id: str | None = None
@@ -110,7 +121,7 @@ class ResponseCache:
         if has_failed:
             self._remove_entry(key)
             return
-        body = entry.task.result()
+        body = entry.body = entry.task.result()
         entry.byte_count = ENTRY_OVERHEAD_BYTES + len(key) + len(body.plain) + len(body.compressed)
         self.total_bytes += entry.byte_count
         while self.total_bytes > self._max_total_bytes:
@@ -141,8 +152,31 @@ async def get_cached_response(
     at once, and changes of other events do not outdate it.
     """
     cache: ResponseCache = request.app.state.response_cache
-    key = f"{request.scope['path']}?{request.scope['query_string']!r}"
-    body = await cache.get_body(key, load, event_id)
+    return render_body(request, await cache.get_body(get_cache_key(request), load, event_id))
+
+
+class CacheFirstRoute(APIRoute):
+    """Answers a cache hit before parameter validation, which the same URL has already passed.
+
+    Validation is a third of a hit's cost. A hit also skips the route's dependencies, so a
+    route with authentication or a rate limit must not use this class.
+    """
+
+    def get_route_handler(self) -> Callable[[Request], Coroutine[Any, Any, Response]]:
+        handle_miss = super().get_route_handler()
+
+        async def handle_request(request: Request) -> Response:
+            body = request.app.state.response_cache.find_body(get_cache_key(request))
+            return render_body(request, body) if body else await handle_miss(request)
+
+        return handle_request
+
+
+def get_cache_key(request: Request) -> str:
+    return repr((request.scope["path"], request.scope["query_string"]))
+
+
+def render_body(request: Request, body: EncodedBody) -> Response:
     headers = {"ETag": body.etag, "Cache-Control": "public, no-cache", "Vary": "Accept-Encoding"}
     if body.etag in request.headers.get("if-none-match", ""):
         return Response(status_code=304, headers=headers)

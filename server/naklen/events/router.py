@@ -6,13 +6,13 @@ from fastapi import APIRouter, Path, Query, Request, Response
 
 from naklen.catalog.sports import SportId
 from naklen.core.clock import ISTANBUL, MAX_DATE, MIN_DATE, get_current_time, parse_time_zone
-from naklen.core.response_cache import get_cached_response
+from naklen.core.response_cache import CacheFirstRoute, get_cached_response
 from naklen.core.schemas import Identifier
 from naklen.events import service
 from naklen.events.detail import get_event_detail
 from naklen.events.schemas import DayEventList, EventDetail, EventList, LiveEventList
 
-router = APIRouter(tags=["events"])
+router = APIRouter(tags=["events"], route_class=CacheFirstRoute)
 
 DayParameter = Annotated[
     date | None, Query(alias="date", ge=MIN_DATE, le=MAX_DATE, description="Default: today")

@@ -127,6 +127,16 @@ async def test_body_is_rebuilt_after_midnight(read, wall_clock):
     assert await read() == 2
 
 
+async def test_find_body_returns_only_a_loaded_and_fresh_body(cache, read):
+    assert cache.find_body("list") is None
+    await read()
+    assert cache.find_body("list").plain == b"1"
+
+    cache.invalidate_events(["derby"])
+
+    assert cache.find_body("list") is None
+
+
 async def test_error_is_not_cached(cache, read):
     def raise_error(_session):
         raise LookupError
