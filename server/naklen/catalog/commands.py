@@ -10,7 +10,14 @@ commands = typer.Typer()
 def load_catalog() -> None:
     """Load competitions, teams, channels and rights rules. An operator's edits are kept."""
     with open_command_session() as session:
-        loader.load_catalog(session)
+        assignments = loader.load_catalog(session)
+    for assignment in assignments:
+        for key, duplicate_id in sorted(assignment.duplicate_ids_by_key.items()):
+            typer.echo(
+                f"Alias {key!r} of team {assignment.team_id} was skipped: it already names team "
+                f"{duplicate_id}, which fans may follow.",
+                err=True,
+            )
     typer.echo(
         f"Loaded {len(files.read_competitions())} competitions, {len(files.read_teams())} teams, "
         f"{len(files.read_channels())} channels and {len(files.read_rights_rules())} rights rules."

@@ -7,25 +7,24 @@ from sqlalchemy.orm import Session
 from naklen.broadcasts.models import RightsRule
 from naklen.catalog import files
 from naklen.catalog.models import Channel, Competition, Team, TeamAlias
-from naklen.catalog.team_merge import merge_ingested_teams
+from naklen.catalog.team_assignment import TeamAssignment, assign_teams
 from naklen.core.database import Base, JsonObject
-from naklen.core.text import fold_text
 from naklen.live.changes import record_catalog_change
 
 
-def load_catalog(session: Session) -> None:
+def load_catalog(session: Session) -> list[TeamAssignment]:
     upsert_rows(session, Competition, add_display_order(files.read_competitions()))
     upsert_rows(
         session, Channel, add_display_order(files.read_channels()), ~Channel.is_operator_edited
     )
     rules = [rule.model_dump(by_alias=False) for rule in files.read_rights_rules()]
     upsert_rows(session, RightsRule, rules, ~RightsRule.is_operator_edited)
-    teams = files.read_teams()
-    upsert_rows(session, Team, [create_team_row(team) for team in teams])
-    aliases = [{"key": key, "team_id": team.id} for team in teams for key in get_alias_keys(team)]
+    assignments = assign_teams(session)
+    upsert_rows(session, Team, [item.create_team_row() for item in assignments])
+    aliases = [row for item in assignments for row in item.create_alias_rows()]
     session.execute(insert(TeamAlias).on_conflict_do_nothing(), aliases)
-    merge_ingested_teams(session)
     record_catalog_change(session)
+    return assignments
 
 
 def add_display_order(
@@ -35,20 +34,6 @@ def add_display_order(
         entry.model_dump(mode="json", by_alias=False) | {"display_order": index}
         for index, entry in enumerate(entries)
     ]
-
-
-def create_team_row(team: files.TeamEntry) -> JsonObject:
-    primary_color, secondary_color = team.colors or (None, None)
-    return team.model_dump(by_alias=False, exclude={"aliases", "colors"}) | {
-        "short_name": team.short_name or team.name,
-        "primary_color": primary_color,
-        "secondary_color": secondary_color,
-    }
-
-
-def get_alias_keys(team: files.TeamEntry) -> set[str]:
-    names = (team.name, team.name_en, team.short_name, *team.aliases)
-    return {fold_text(name) for name in names if name}
 
 
 def upsert_rows(
