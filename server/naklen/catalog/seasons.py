@@ -1,15 +1,34 @@
 """Season labels and identifiers."""
 
+import re
 from collections.abc import Iterable
 from typing import Annotated
 
-from pydantic import StringConstraints
+from pydantic import AfterValidator, Field
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from naklen.catalog.models import Season
 
-SeasonLabel = Annotated[str, StringConstraints(pattern=r"^[0-9]{4}(/[0-9]{2})?$")]
+SEASON_LABEL_PATTERN = r"^[0-9]{4}(/[0-9]{2})?$"
+
+
+def create_split_season_label(start_year: int) -> str:
+    return f"{start_year}/{(start_year + 1) % 100:02}"
+
+
+def validate_season_label(label: str) -> str:
+    is_well_formed = re.fullmatch(SEASON_LABEL_PATTERN, label)
+    if not is_well_formed or label not in (label[:4], create_split_season_label(int(label[:4]))):
+        raise ValueError("must be a year or two consecutive years, such as 2026 or 2026/27")
+    return label
+
+
+SeasonLabel = Annotated[
+    str,
+    Field(json_schema_extra={"pattern": SEASON_LABEL_PATTERN}),
+    AfterValidator(validate_season_label),
+]
 
 
 def get_season_id(competition_id: str, label: str) -> str:

@@ -5,6 +5,7 @@ import typer
 from naklen.core.commands import open_command_session
 from naklen.ingestion import service
 from naklen.ingestion.openfootball import service as openfootball_service
+from naklen.ingestion.openfootball.options import ImportOptions
 from naklen.ingestion.report import IngestionReport
 
 commands = typer.Typer()
@@ -31,9 +32,7 @@ def import_openfootball(
 ) -> None:
     """Import one season's openfootball JSON. Invalid matches are listed; the others are stored."""
     with open_command_session() as session:
-        options = openfootball_service.ImportOptions(
-            competition=competition, season=season, time_zone=time_zone
-        )
+        options = ImportOptions(competition=competition, season=season, time_zone=time_zone)
         report = openfootball_service.import_openfootball(session, file, options)
     finish_import(report)
 

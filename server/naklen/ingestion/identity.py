@@ -12,6 +12,7 @@ from naklen.core.database import match_any
 from naklen.events.models import Event
 from naklen.ingestion.models import EventSourceId
 from naklen.ingestion.records import ResolvedRecord
+from naklen.ingestion.roundless import find_roundless_matches
 
 NEW_EVENT_REVISION = 0
 
@@ -52,6 +53,12 @@ class EventIndex:
         self._events_by_key: dict[str, list[Event]] = defaultdict(list)
         for event in self._events.values():
             self._events_by_key[event.identity_key].append(event)
+        self._roundless_matches = find_roundless_matches(
+            session, [record for record in records if not self._has_direct_match(record)]
+        )
+        self._events |= {
+            event.id: event for events in self._roundless_matches.values() for event in events
+        }
         claimed = session.execute(source_ids.where(match_any(EventSourceId.event_id, self._events)))
         self._claimed_event_ids = {row.event_id for row in claimed}
         unknown_records = [record for record in records if self._find_event(record) is None]
@@ -95,14 +102,20 @@ class EventIndex:
         )
         return session.scalars(query).all()
 
+    def _has_direct_match(self, record: ResolvedRecord) -> bool:
+        return record.event.id in self._event_ids or record.identity_key in self._events_by_key
+
     def _find_event(self, record: ResolvedRecord) -> Event | None:
         external_id = record.event.id
         if external_id in self._event_ids:
             return self._events[self._event_ids[external_id]]
         # Two ids of one source are two events, such as two games of a play-off series.
+        matches = self._events_by_key[record.identity_key] or self._roundless_matches.get(
+            record.index, []
+        )
         candidates = [
             event
-            for event in self._events_by_key[record.identity_key]
+            for event in matches
             if external_id is None or event.id not in self._claimed_event_ids
         ]
         if candidates:

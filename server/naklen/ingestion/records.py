@@ -1,9 +1,9 @@
 """Validates a document's records and resolves their names to catalog ids."""
 
 from collections.abc import Collection, Iterable, Iterator, Mapping
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import timedelta
-from typing import TypeVar
+from typing import Self, TypeVar
 
 from pydantic import BaseModel, ValidationError
 from sqlalchemy import select
@@ -46,6 +46,11 @@ class ResolvedRecord:
         else:
             subject = f"{fold_text(self.event.title or '')}|{self.event.session_type or ''}"
         return f"{self.season_id}|{self.event.round or ''}|{subject}"
+
+    def add_default_round(self, round_key: str | None) -> Self:
+        if self.event.round or round_key is None:
+            return self
+        return replace(self, event=self.event.model_copy(update={"round": round_key}))
 
 
 def validate_records(

@@ -9,7 +9,8 @@ from sqlalchemy.orm import Session
 
 from naklen.core.services import Services
 from naklen.core.settings import OpenfootballSource
-from naklen.ingestion.openfootball.service import ImportOptions, import_openfootball
+from naklen.ingestion.openfootball.options import ImportOptions
+from naklen.ingestion.openfootball.service import import_openfootball
 from naklen.ingestion.report import IngestionReport
 from naklen.ingestion.service import import_feed
 from naklen.ingestion.sources import get_source_name, pull_source

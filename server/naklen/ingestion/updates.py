@@ -28,6 +28,7 @@ class EventUpdates:
 
     def apply_record(self, record: ResolvedRecord, event: Event) -> bool:
         """Return False, and leave `event` as it is, if the rules ignore `record`."""
+        record = record.add_default_round(event.round)
         record_time = self._get_record_time(record)
         if not is_record_applicable(event, record, self._source_kind, record_time):
             return False

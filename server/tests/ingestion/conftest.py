@@ -3,7 +3,8 @@ import json
 
 import pytest
 
-from naklen.ingestion.openfootball.service import ImportOptions, import_openfootball
+from naklen.ingestion.openfootball.options import ImportOptions
+from naklen.ingestion.openfootball.service import import_openfootball
 
 
 @pytest.fixture

@@ -42,7 +42,8 @@ def test_rejected_record_fails_the_command_and_keeps_the_others(run_import, clie
 @pytest.mark.parametrize(
     ("content", "expected_message"),
     [
-        (b"", "not valid JSON"),
+        (b"", "is empty"),
+        (b"[]", "one JSON object"),
         (b'{"source": "file",', "line 1 column 19"),
         pytest.param(b"[" * 100_000, "not valid JSON", id="deep nesting"),
         (encode_feed(create_record(), encoding="cp1254"), "not encoded in UTF-8"),

@@ -1,5 +1,6 @@
 from concurrent.futures import ThreadPoolExecutor
 
+import pytest
 from sqlalchemy import update
 
 from naklen.events.models import Event
@@ -41,6 +42,20 @@ def test_two_sources_with_their_own_ids_and_spellings_share_one_event(ingest):
     second = ingest(create_record(id="b", home="GALATASARAY SK"), source="other")
 
     assert second.event_ids["b"] == first.event_ids["a"]
+
+
+@pytest.mark.parametrize("rounds", [("17", None), (None, "17")])
+def test_records_with_and_without_a_round_share_one_event_that_has_it(ingest, client, rounds):
+    for round_key in rounds:
+        ingest(create_record(id=None, round=round_key))
+
+    assert get_only_event(client)["round"] == "17"
+
+
+def test_record_without_a_round_a_week_later_is_another_event(ingest):
+    ingest(create_record(id=None))
+
+    assert ingest(create_record(id=None, round=None, startAt=NEXT_WEEK)).created == 1
 
 
 def test_two_ids_of_one_source_are_two_events(ingest):

@@ -1,4 +1,5 @@
 import pytest
+from sqlalchemy import text
 
 from naklen.core.errors import InvalidInputError
 from tests.factories import get_only_event
@@ -42,11 +43,36 @@ def test_ingestion_error_has_the_files_position(import_matches):
         ({"time_zone": None}, "timeZone: is required"),
         ({"competition": "euroleague"}, "competition: .*'euroleague'"),
         ({"name": "Süper Lig 2025/26"}, "season: differs from the file's season 2025/26"),
+        ({"name": "Süper Lig 2026/27", "season": "2026"}, "season: .*2026/27 .*'2026'"),
+        ({"season": "2025/26"}, "season: differs from the file's season 2026/27 or 2027"),
+        ({"name": "English Premier League 2026/27"}, "competition: must be premier-league"),
+        ({"competition": "premier-league"}, "competition: .*country of the file's clubs"),
     ],
 )
 def test_wrong_option_refuses_the_file(import_matches, options, expected_message):
     with pytest.raises(InvalidInputError, match=expected_message):
         import_matches(create_match(), **options)
+
+
+def test_title_outranks_the_dates_of_a_delayed_tournament(import_matches):
+    match = create_match(date="2021-06-11", team1="Turkey", team2="Italy")
+
+    assert import_matches(match, name="Euro 2020", competition="euro", season="2020").created == 1
+
+
+def test_repeated_import_writes_no_new_row_version(import_matches, services):
+    def load_row_versions():
+        with services.begin_transaction() as session:
+            queries = (text(f"SELECT xmin::text FROM {name}") for name in ("events", "seasons"))
+            return [session.scalars(query).all() for query in queries]
+
+    match = create_match(score={"ht": [1, 0], "ft": [1, 0]}, goals1=[{"name": "Ali", "minute": 3}])
+    import_matches(match, OTHER_MATCH)
+    expected_versions = load_row_versions()
+
+    import_matches(match, OTHER_MATCH)
+
+    assert load_row_versions() == expected_versions
 
 
 def test_times_with_offsets_need_no_time_zone(import_matches):

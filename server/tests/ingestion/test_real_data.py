@@ -7,7 +7,8 @@ from naklen.catalog import files
 from naklen.catalog.models import Team
 from naklen.core.clock import ISTANBUL
 from naklen.events.models import Event
-from naklen.ingestion.openfootball.service import ImportOptions, import_openfootball
+from naklen.ingestion.openfootball.options import ImportOptions
+from naklen.ingestion.openfootball.service import import_openfootball
 from tests.factories import get_events
 
 pytestmark = pytest.mark.real_data

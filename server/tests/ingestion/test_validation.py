@@ -22,6 +22,7 @@ def post_feed(client, document, headers=OPERATOR_HEADERS):
         ("updatedAt", 1800000000),
         ("competition", "no-such-league"),
         ("season", "26/27"),
+        ("season", "2026/28"),
         ("status", "playing"),
         ("minute", -1),
         ("minute", 10**30),

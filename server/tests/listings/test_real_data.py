@@ -5,7 +5,8 @@ from sqlalchemy import select
 
 from naklen.events.enums import SourceKind
 from naklen.events.models import Event
-from naklen.ingestion.openfootball.service import ImportOptions, import_openfootball
+from naklen.ingestion.openfootball.options import ImportOptions
+from naklen.ingestion.openfootball.service import import_openfootball
 from tests.ingestion.test_real_data import COMPETITIONS_BY_FILE_STEM
 from tests.listings.helpers import get_confirmed_channels, upload_file
 

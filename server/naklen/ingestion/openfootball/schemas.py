@@ -142,5 +142,5 @@ class Match(BaseModel):
 class OpenfootballFile(BaseModel):
     """The matches are validated one by one, so that a bad one blocks no other."""
 
-    name: str = ""
+    name: str = Field("", max_length=200)
     matches: list[Any] = Field(max_length=MAX_EVENT_COUNT)

@@ -3,20 +3,20 @@
 import re
 from collections.abc import Mapping
 from typing import IO
-from zoneinfo import ZoneInfo
 
 from sqlalchemy.orm import Session
 
-from naklen.catalog.models import Competition
-from naklen.catalog.seasons import SeasonLabel
-from naklen.catalog.sports import SportId
-from naklen.core.clock import parse_time_zone
-from naklen.core.errors import InvalidInputError, create_field_error
-from naklen.core.schemas import Identifier, Schema
+from naklen.core.errors import create_field_error
 from naklen.events.enums import SourceKind
 from naklen.ingestion.feed import FeedDocument
 from naklen.ingestion.json_files import read_json
 from naklen.ingestion.openfootball.converter import convert_match, has_tied_shootout
+from naklen.ingestion.openfootball.options import (
+    ImportOptions,
+    resolve_time_zone,
+    validate_competition,
+    validate_season,
+)
 from naklen.ingestion.openfootball.schemas import Match, OpenfootballFile
 from naklen.ingestion.openfootball.teams import is_placeholder
 from naklen.ingestion.records import validate_records
@@ -24,24 +24,13 @@ from naklen.ingestion.report import IngestionReport
 from naklen.ingestion.service import ingest_feed
 
 SOURCE_NAME = "openfootball"
-TRAILING_SEASON_PATTERN = re.compile(r"\b(\d{4})([/-]\d{2,4})?$")
 RECORD_POSITION_PATTERN = re.compile(r"events\[(\d+)\]")
-
-
-class ImportOptions(Schema):
-    """What an openfootball file does not say about itself."""
-
-    competition: Identifier
-    season: SeasonLabel
-    time_zone: str | None = None
 
 
 def import_openfootball(
     session: Session, file: IO[bytes], options: ImportOptions
 ) -> IngestionReport:
-    validate_competition(session, options.competition)
     content = OpenfootballFile.model_validate(read_json(file))
-    validate_season(content.name, options.season)
     file_report = IngestionReport()
     valid_matches = validate_records(Match, content.matches, "matches", file_report)
     matches = {
@@ -49,6 +38,8 @@ def import_openfootball(
         for index, match in valid_matches.items()
         if not (is_placeholder(match.team1) or is_placeholder(match.team2))
     }
+    validate_competition(session, options.competition, content.name, matches.values())
+    validate_season(options.season, content.name, matches.values())
     time_zone = resolve_time_zone(options.time_zone, matches)
     shared_fields = {"competition": options.competition, "season": options.season}
     records = [shared_fields | convert_match(match, time_zone) for match in matches.values()]
@@ -62,34 +53,6 @@ def import_openfootball(
     report.rejected += file_report.rejected
     report.ignored += len(valid_matches) - len(matches)
     return report
-
-
-def validate_competition(session: Session, competition_id: str) -> None:
-    competition = session.get(Competition, competition_id)
-    if competition is None or competition.sport_id != SportId.FOOTBALL:
-        raise InvalidInputError.from_field(
-            "competition", competition_id, "is not a football competition of the loaded catalog"
-        )
-
-
-def validate_season(file_name: str, season: str) -> None:
-    """Refuse another season's file: its results would finish this season's fixtures for good."""
-    match = TRAILING_SEASON_PATTERN.search(file_name)
-    if match and match[1] != season[:4]:
-        raise InvalidInputError.from_field(
-            "season", season, f"differs from the file's season {match.group()}"
-        )
-
-
-def resolve_time_zone(name: str | None, matches: Mapping[int, Match]) -> ZoneInfo | None:
-    if name is not None:
-        return parse_time_zone(name)
-    for index, match in matches.items():
-        if match.time and match.time.tzinfo is None:
-            raise InvalidInputError.from_field(
-                "timeZone", None, f"is required, because matches[{index}].time has no UTC offset"
-            )
-    return None
 
 
 def translate_positions(report: IngestionReport, match_indexes: list[int]) -> None:
