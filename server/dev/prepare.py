@@ -4,24 +4,38 @@ import sys
 
 import psycopg
 import redis
-from sqlalchemy import func, select
+from sqlalchemy import delete, exists, func, select
 from sqlalchemy.orm import Session
 
 from dev.databases import prepare_database
-from dev.demo.documents import SOURCE_NAME, create_full_document
+from dev.demo.documents import create_catch_up_document, create_full_document
+from dev.demo.version import SOURCE_NAME, SOURCE_PREFIX
 from dev.services import create_development_services
 from naklen.catalog.loader import load_catalog
 from naklen.core.clock import get_current_time
 from naklen.events.models import Event
 from naklen.ingestion.feed import FeedDocument
 from naklen.ingestion.service import ingest_feed
+from naklen.standings.models import FeedTable
+
+
+def delete_outdated_demo(session: Session) -> None:
+    """Delete every demo event and table if another version of the demo wrote any of the events."""
+    is_demo = Event.source_name.startswith(SOURCE_PREFIX)
+    if session.scalar(select(exists().where(is_demo, Event.source_name != SOURCE_NAME))):
+        session.execute(delete(Event).where(is_demo))
+        session.execute(delete(FeedTable))
 
 
 def ingest_demo_feed(session: Session) -> None:
+    delete_outdated_demo(session)
     previous_time = session.scalar(
         select(func.max(Event.source_updated_at)).where(Event.source_name == SOURCE_NAME)
     )
-    document = create_full_document(get_current_time(), previous_time)
+    now = get_current_time()
+    document = (
+        create_catch_up_document(now, previous_time) if previous_time else create_full_document(now)
+    )
     report = ingest_feed(session, FeedDocument.model_validate(document))
     for error in report.errors:
         print(f"Demo feed: {error.field}: {error.message}", file=sys.stderr)

@@ -15,6 +15,8 @@ from naklen.catalog.enums import TeamKind
 from naklen.catalog.files import CompetitionEntry, read_competitions
 from naklen.catalog.sports import SPORTS
 
+MAX_DEFAULT_ROUND_COUNT = 38
+
 
 class Plan(BaseModel):
     """One entry of a data file. docs/demo-feed.md describes the fields."""
@@ -31,6 +33,7 @@ class Plan(BaseModel):
     days: str = "sat sun fri mon tue wed thu"
     times: str = "19:00 17:00"
     is_daily: bool = False
+    round_count: int | None = None
     weeks: tuple[int, int] | None = None
     is_calendar_year: bool = False
     has_history: bool = False
@@ -53,6 +56,16 @@ class DemoCompetition:
     @property
     def is_calendar_year(self) -> bool:
         return self.plan.is_calendar_year or SPORTS[self.entry.sport_id].is_individual
+
+    @property
+    def round_count(self) -> int:
+        """By default, one round per venue of a race series, or whole double round robins."""
+        if self.plan.round_count:
+            return self.plan.round_count
+        if self.plan.format == "meetings":
+            return len(self.plan.venues)
+        cycle_length = 2 * (len(self.entrants) - 1)
+        return cycle_length * max(1, MAX_DEFAULT_ROUND_COUNT // cycle_length)
 
     @cached_property
     def strengths(self) -> dict[str, float]:

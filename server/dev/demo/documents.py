@@ -8,11 +8,11 @@ from dev.demo.randomness import get_bucket
 from dev.demo.records import LINEUP_NOTICE, create_record, create_result_record
 from dev.demo.schedule import Fixture, iterate_fixtures
 from dev.demo.tables import create_table, has_feed_table
-from dev.demo.weeks import find_season, get_week_index, get_week_start
+from dev.demo.version import SOURCE_NAME
+from dev.demo.weeks import FIRST_WEEK_START, find_season, get_week_index, get_week_start
 from naklen.catalog.sports import SportId
 from naklen.core.database import JsonObject
 
-SOURCE_NAME = "demo"
 # One day more than the app shows, so that its first and last days are whole.
 WINDOW = timedelta(days=8)
 # An update repeats each change for this long, so that a missed pull loses nothing.
@@ -38,13 +38,18 @@ def get_history_start(competition: DemoCompetition, now: datetime) -> datetime:
     return get_week_start(weeks.start)
 
 
-def iterate_history(now: datetime) -> Iterator[Fixture]:
+def iterate_history(now: datetime, earliest_start: datetime) -> Iterator[Fixture]:
     for sport_id in SportId:
         competitions = [item for item in list_competitions() if item.entry.sport_id == sport_id]
         starts = {competition: get_history_start(competition, now) for competition in competitions}
-        for fixture in iterate_fixtures(min(starts.values()), now - WINDOW, [sport_id]):
+        start = max(min(starts.values()), earliest_start)
+        for fixture in iterate_fixtures(start, now - WINDOW, [sport_id]):
             if fixture.start_at >= starts[fixture.match.competition]:
                 yield fixture
+
+
+def list_changed_competitions(fixtures: Iterable[Fixture], now: datetime) -> list[DemoCompetition]:
+    return list(dict.fromkeys(item.match.competition for item in fixtures if item.end_at <= now))
 
 
 def create_document(
@@ -58,25 +63,32 @@ def create_document(
     }
 
 
-def create_full_document(now: datetime, previous_time: datetime | None = None) -> JsonObject:
-    """Return the window, the earlier rounds and every table.
-
-    For a database that was current at `previous_time`, it leaves out the results stored by then,
-    and adds those of the events that were scheduled then and have since left the window.
-    """
-    past_fixtures = list(iterate_history(now))
-    window_fixtures = list_window_fixtures(now)
-    if previous_time:
-        past_fixtures += iterate_fixtures(
-            previous_time - WINDOW, min(previous_time + WINDOW, now - WINDOW)
-        )
-
-    def is_missing(fixture: Fixture) -> bool:
-        return previous_time is None or fixture.end_at >= previous_time - CHANGE_RETENTION
-
-    records = [create_result_record(item, now) for item in past_fixtures if is_missing(item)]
-    records += [create_record(item, now) for item in window_fixtures if is_missing(item)]
+def create_full_document(now: datetime) -> JsonObject:
+    """Return the window, the earlier rounds and every table."""
+    records = [create_result_record(item, now) for item in iterate_history(now, FIRST_WEEK_START)]
+    records += [create_record(item, now) for item in list_window_fixtures(now)]
     return create_document(now, records, list_competitions())
+
+
+def create_catch_up_document(now: datetime, previous_time: datetime) -> JsonObject:
+    """Return what a database that was current at `previous_time` lacks.
+
+    That includes the results of the events that were scheduled then and have left the window.
+    """
+
+    def select_missing(fixtures: Iterable[Fixture]) -> list[Fixture]:
+        return [item for item in fixtures if item.end_at >= previous_time - CHANGE_RETENTION]
+
+    start = previous_time - WINDOW
+    past_fixtures = select_missing(iterate_history(now, start))
+    past_fixtures += select_missing(
+        iterate_fixtures(start, min(previous_time + WINDOW, now - WINDOW))
+    )
+    window_fixtures = select_missing(list_window_fixtures(now))
+    records = [create_result_record(item, now) for item in past_fixtures]
+    records += [create_record(item, now) for item in window_fixtures]
+    competitions = list_changed_competitions(past_fixtures + window_fixtures, now)
+    return create_document(now, records, competitions)
 
 
 def create_update_document(now: datetime) -> JsonObject:
@@ -92,5 +104,5 @@ def create_update_document(now: datetime) -> JsonObject:
             or get_bucket(fixture.match.id, SLICE_COUNT) == slice_index
         )
     ]
-    changed = dict.fromkeys(item.match.competition for item in fixtures if item.end_at <= now)
+    changed = list_changed_competitions(fixtures, now)
     return create_document(now, (create_record(fixture, now) for fixture in fixtures), changed)

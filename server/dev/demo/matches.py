@@ -24,6 +24,8 @@ class Match:
     round: str | None = None
     group_name: str | None = None
     is_knockout: bool = False
+    is_first_leg: bool = False
+    first_leg: "Match | None" = None
     prerequisite_id: str | None = None
     """The match that must finish before this one's sides are known."""
     venue: str | None = None

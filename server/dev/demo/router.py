@@ -5,7 +5,7 @@ from datetime import datetime
 from fastapi import APIRouter
 from fastapi.responses import JSONResponse
 
-from dev.demo.documents import CHANGE_RETENTION, create_full_document, create_update_document
+from dev.demo.documents import CHANGE_RETENTION, create_catch_up_document, create_update_document
 from naklen.core.clock import get_current_time
 
 
@@ -20,7 +20,7 @@ def create_demo_router(prepared_at: datetime) -> APIRouter:
         now = get_current_time()
         # After a pause, such as the computer's sleep, an update would miss results.
         if now - previous_time > CHANGE_RETENTION:
-            document = create_full_document(now, previous_time)
+            document = create_catch_up_document(now, previous_time)
         else:
             document = create_update_document(now)
         previous_time = now

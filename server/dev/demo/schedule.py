@@ -5,6 +5,8 @@ from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from functools import cache, lru_cache
+from itertools import groupby
+from operator import attrgetter
 
 from dev.demo.competitions import DemoCompetition, list_competitions
 from dev.demo.formats import create_matches
@@ -32,6 +34,8 @@ def split_season(competition: DemoCompetition, season: Season) -> dict[int, list
     if competition.plan.weeks:
         weeks = weeks[competition.plan.weeks[0] - 1 : competition.plan.weeks[1]]
     matches = create_matches(competition, season.label, len(weeks))
+    if competition.plan.format == "meetings" and not competition.plan.is_daily:
+        return split_meetings(matches, weeks)
     prerequisite_ids = {match.prerequisite_id for match in matches if match.is_knockout}
     has_weekly_rounds = bool(prerequisite_ids) and not competition.athletes
     matches_by_week: dict[int, list[Match]] = {week: [] for week in weeks}
@@ -42,6 +46,15 @@ def split_season(competition: DemoCompetition, season: Season) -> dict[int, list
         latest_index = min(latest_index, (position * len(weeks) - 1) // len(matches))
         matches_by_week[weeks[latest_index]].insert(0, match)
     return matches_by_week
+
+
+def split_meetings(sessions: list[Match], weeks: range) -> dict[int, list[Match]]:
+    """Keep each meeting's sessions in one week."""
+    meetings = [list(group) for _, group in groupby(sessions, key=attrgetter("round"))]
+    return {
+        weeks[index * len(weeks) // len(meetings)]: meeting
+        for index, meeting in enumerate(meetings)
+    }
 
 
 @cache

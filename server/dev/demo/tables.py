@@ -6,6 +6,7 @@ from datetime import datetime
 
 from dev.demo.competitions import DemoCompetition
 from dev.demo.entrants import Entrant
+from dev.demo.formats import count_season_matches
 from dev.demo.matches import Match
 from dev.demo.schedule import plan_sport_week, split_season
 from dev.demo.sports.motorsport import POINTS, classify_runs, get_points
@@ -88,6 +89,10 @@ def iterate_series_rows(matches: list[Match]) -> Iterator[JsonObject]:
 def create_table(competition: DemoCompetition, now: datetime) -> JsonObject:
     season = find_season(get_week_index(now), competition.is_calendar_year)
     matches = list_played_matches(competition, season, now)
+    if competition.plan.is_daily:
+        # It plays several seasons' rounds in a year, so its table restarts after each.
+        season_length = count_season_matches(competition)
+        matches = matches[max(len(matches) - 1, 0) // season_length * season_length :]
     is_series = competition.plan.format == "meetings"
     rows = iterate_series_rows(matches) if is_series else iterate_team_rows(competition, matches)
     return {"competition": competition.entry.id, "season": season.label, "rows": list(rows)}

@@ -10,8 +10,10 @@ from fastapi import FastAPI
 from fastapi.testclient import TestClient
 from sqlalchemy import select
 
+from dev.demo.competitions import list_competitions
 from dev.demo.documents import create_full_document, create_update_document
 from dev.demo.router import create_demo_router
+from dev.demo.tables import create_table, has_feed_table
 from naklen.catalog.sports import SportId
 from naklen.events.enums import IN_PLAY_STATUSES
 from naklen.events.models import Event
@@ -87,6 +89,30 @@ def test_previous_cup_season_has_every_round(full_document):
     }
 
     assert rounds == {"group_stage", "round_of_16", "quarter_final", "semi_final", "final"}
+
+
+def test_previous_european_bracket_has_two_legs_whose_winner_advances(
+    full_document, ingest_document, client
+):
+    events = [item for item in full_document["events"] if item["competition"] == "champions-league"]
+    ingest_document(full_document | {"events": events, "standings": []})
+
+    path = "/competitions/champions-league/seasons/champions-league-2025-26/bracket"
+    ties = client.get(path).json()["ties"]
+
+    assert [len(tie["eventIds"]) for tie in ties] == [2] * 22 + [1]
+    for tie in ties:
+        score = tie["shootoutScore"] or tie["aggregate"]
+        assert (tie["winnerTeamId"] == tie["homeTeamId"]) == (score["home"] > score["away"])
+
+
+def test_no_table_counts_more_matches_than_its_season_has_rounds():
+    end_of_season = datetime(2027, 8, 25, tzinfo=UTC)
+
+    for competition in filter(has_feed_table, list_competitions()):
+        rows = create_table(competition, end_of_season)["rows"]
+
+        assert max(row["played"] for row in rows) <= competition.round_count <= 82
 
 
 def test_league_table_has_as_many_wins_as_losses(full_document):

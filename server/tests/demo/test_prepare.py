@@ -3,6 +3,8 @@ import socket
 import pytest
 
 from dev import prepare
+from dev.demo.version import SOURCE_NAME
+from tests.factories import create_record, get_events
 
 
 @pytest.fixture
@@ -23,3 +25,19 @@ def test_unreachable_service_exits_with_the_variable_to_set(
 
     with pytest.raises(SystemExit, match=f"set {variable}"):
         prepare.main()
+
+
+@pytest.mark.parametrize(
+    ("source", "expected_count"),
+    [("demo-00000000", 0), (SOURCE_NAME, 1), ("provider", 1)],
+    ids=["outdated", "current", "other"],
+)
+def test_only_an_outdated_demos_events_are_deleted(
+    services, ingest, client, source, expected_count
+):
+    ingest(create_record(broadcasts=[{"channelId": "trt-1"}]), source=source)
+
+    with services.begin_transaction() as session:
+        prepare.delete_outdated_demo(session)
+
+    assert len(get_events(client)) == expected_count

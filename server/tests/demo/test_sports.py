@@ -75,8 +75,10 @@ def test_timeline_adds_up_to_the_score_at_any_time(sample_fixtures, sport_id):
 
 
 @pytest.mark.parametrize("sport_id", ["football", "basketball"])
-def test_knockout_result_has_the_winner_that_the_bracket_advances(sample_fixtures, sport_id):
+def test_single_leg_result_has_the_winner_that_the_bracket_advances(sample_fixtures, sport_id):
     for fixture in sample_fixtures(sport_id, is_knockout=True):
+        if fixture.match.is_first_leg or fixture.match.first_leg:
+            continue
         event = describe_event(fixture)
         shootout = event.shootout_score
 

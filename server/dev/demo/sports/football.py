@@ -62,13 +62,19 @@ def draw_shootout(random: Random) -> list[tuple[Side, bool]]:
             return kicks
 
 
+def count_aggregate(match: Match, goals: list[tuple[int, Side]]) -> Score:
+    home, away = count_sides(side for _, side in goals)
+    first_away, first_home = get_deciding_score(match.first_leg) if match.first_leg else (0, 0)
+    return home + first_home, away + first_away
+
+
 def draw_outcome(match: Match) -> Outcome:
     random = match.create_random("result")
     goals = draw_goals(random, match, 1, 90)
 
     def needs_decider() -> bool:
-        home, away = count_sides(side for _, side in goals)
-        return match.is_knockout and home == away
+        home, away = count_aggregate(match, goals)
+        return match.is_knockout and not match.is_first_leg and home == away
 
     if not needs_decider():
         return Outcome(REGULATION, goals, [])
@@ -85,7 +91,7 @@ def get_duration(match: Match) -> timedelta:
 
 def get_deciding_score(match: Match) -> Score:
     outcome = draw_outcome(match)
-    return count_kicks(outcome.kicks) if outcome.kicks else count_sides(s for _, s in outcome.goals)
+    return count_kicks(outcome.kicks) if outcome.kicks else count_aggregate(match, outcome.goals)
 
 
 def describe_play(match: Match, progress: float) -> JsonObject:

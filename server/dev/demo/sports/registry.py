@@ -82,5 +82,5 @@ def get_simulation(match: Match) -> Simulation:
 
 @lru_cache(maxsize=65_536)
 def get_deciding_score(match: Match) -> Score:
-    """Return the final score, or the shoot-out's score where there is one."""
+    """Return the shoot-out's score, else a second leg's aggregate, else the final score."""
     return get_two_sided_simulation(match).get_deciding_score(match)

@@ -1,4 +1,5 @@
 # Competitions in display order. `aliases` are the spellings of listings, within one sport.
+# The most followed competitions of every sport come first, then the rest by sport.
 
 - {id: super-lig, sport_id: football, name: Süper Lig, country: TR, type: league, aliases: [Trendyol Süper Lig, Türkiye Süper Ligi, Turkish Süper Lig]}
 - {id: champions-league, sport_id: football, name: Şampiyonlar Ligi, name_en: Champions League, country: EU, type: cup, has_bracket: true, aliases: [UEFA Şampiyonlar Ligi, UEFA Champions League, UCL]}
@@ -9,11 +10,17 @@
 - {id: turkiye-kupasi, sport_id: football, name: Türkiye Kupası, name_en: Turkish Cup, country: TR, type: cup, has_bracket: true, aliases: [Ziraat Türkiye Kupası, ZTK]}
 - {id: turkish-super-cup, sport_id: football, name: Süper Kupa, name_en: Turkish Super Cup, country: TR, type: cup, has_bracket: true, aliases: [Turkcell Süper Kupa, TFF Süper Kupa]}
 - {id: premier-league, sport_id: football, name: Premier Lig, name_en: Premier League, country: GB-ENG, type: league, aliases: [İngiltere Premier Lig, İngiltere Premier Ligi, EPL, English Premier League]}
+- {id: nba, sport_id: basketball, name: NBA, country: US, type: league, has_bracket: true}
+- {id: euroleague, sport_id: basketball, name: EuroLeague, country: EU, type: league, has_bracket: true, aliases: [Turkish Airlines EuroLeague, THY Avrupa Ligi, Avrupa Ligi]}
 - {id: la-liga, sport_id: football, name: La Liga, country: ES, type: league, aliases: [İspanya La Liga, LaLiga, İspanya Ligi, Primera División, Spain Primera División]}
 - {id: serie-a, sport_id: football, name: Serie A, country: IT, type: league, aliases: [İtalya Serie A, İtalya Ligi, Italian Serie A]}
 - {id: bundesliga, sport_id: football, name: Bundesliga, country: DE, type: league, aliases: [Almanya Bundesliga, Almanya Ligi, Deutsche Bundesliga]}
 - {id: ligue-1, sport_id: football, name: Ligue 1, country: FR, type: league, aliases: [Fransa Ligue 1, Fransa Ligi, Fransa Lig 1, French Ligue 1]}
 - {id: tff-1-lig, sport_id: football, name: 1. Lig, country: TR, type: league, aliases: [Trendyol 1. Lig, TFF 1. Lig]}
+- {id: basketbol-super-ligi, sport_id: basketball, name: Basketbol Süper Ligi, name_en: Turkish Basketball Super League, country: TR, type: league, has_bracket: true, aliases: [Türkiye Sigorta Basketbol Süper Ligi, BSL]}
+- {id: sultanlar-ligi, sport_id: volleyball, name: Sultanlar Ligi, country: TR, type: league, gender: women, aliases: [Vodafone Sultanlar Ligi]}
+- {id: formula-1, sport_id: motorsport, name: Formula 1, country: WORLD, type: series, aliases: [F1]}
+
 - {id: eredivisie, sport_id: football, name: Eredivisie, country: NL, type: league, aliases: [Hollanda Eredivisie, Hollanda Ligi, Netherlands Eredivisie]}
 - {id: primeira-liga, sport_id: football, name: Portekiz Ligi, name_en: Primeira Liga, country: PT, type: league, aliases: [Portekiz Premier Lig, Liga Portugal, Portekiz Liga NOS, Portuguese Primeira Liga]}
 - {id: saudi-pro-league, sport_id: football, name: Suudi Pro Lig, name_en: Saudi Pro League, country: SA, type: league, aliases: [Suudi Arabistan Pro Lig, Suudi Arabistan Ligi]}
@@ -68,9 +75,6 @@
 - {id: uefa-youth-league, sport_id: football, name: UEFA Gençlik Ligi, name_en: UEFA Youth League, country: EU, type: cup, has_bracket: true}
 - {id: football-friendlies, sport_id: football, name: Hazırlık Maçları, name_en: Friendlies, country: WORLD, type: series, aliases: [Hazırlık Maçı, Dostluk Maçı, Özel Maç]}
 
-- {id: euroleague, sport_id: basketball, name: EuroLeague, country: EU, type: league, has_bracket: true, aliases: [Turkish Airlines EuroLeague, THY Avrupa Ligi, Avrupa Ligi]}
-- {id: basketbol-super-ligi, sport_id: basketball, name: Basketbol Süper Ligi, name_en: Turkish Basketball Super League, country: TR, type: league, has_bracket: true, aliases: [Türkiye Sigorta Basketbol Süper Ligi, BSL]}
-- {id: nba, sport_id: basketball, name: NBA, country: US, type: league, has_bracket: true}
 - {id: eurocup, sport_id: basketball, name: EuroCup, country: EU, type: cup, has_bracket: true, aliases: [BKT EuroCup]}
 - {id: basketball-champions-league, sport_id: basketball, name: Basketbol Şampiyonlar Ligi, name_en: Basketball Champions League, country: EU, type: cup, has_bracket: true, aliases: [FIBA Şampiyonlar Ligi, FIBA Basketbol Şampiyonlar Ligi, BCL]}
 - {id: fiba-europe-cup, sport_id: basketball, name: FIBA Europe Cup, country: EU, type: cup, has_bracket: true, aliases: [FIBA Avrupa Kupası]}
@@ -95,7 +99,6 @@
 - {id: azerbaijan-basketball-league, sport_id: basketball, name: Azerbaycan Basketbol Ligi, name_en: Azerbaijan Basketball League, country: AZ, type: league, has_bracket: true}
 - {id: ncaa-basketball, sport_id: basketball, name: NCAA Basketbol, name_en: NCAA Basketball, country: US, type: league, aliases: [NCAA]}
 
-- {id: sultanlar-ligi, sport_id: volleyball, name: Sultanlar Ligi, country: TR, type: league, gender: women, aliases: [Vodafone Sultanlar Ligi]}
 - {id: efeler-ligi, sport_id: volleyball, name: Efeler Ligi, country: TR, type: league, aliases: [SMS Grup Efeler Ligi]}
 - {id: cev-champions-league-women, sport_id: volleyball, name: CEV Kadınlar Şampiyonlar Ligi, name_en: CEV Women's Champions League, country: EU, type: cup, gender: women, has_bracket: true, aliases: [CEV Şampiyonlar Ligi Kadınlar]}
 - {id: cev-champions-league, sport_id: volleyball, name: CEV Şampiyonlar Ligi, name_en: CEV Champions League, country: EU, type: cup, has_bracket: true, aliases: [CEV Erkekler Şampiyonlar Ligi]}
@@ -154,7 +157,6 @@
 - {id: cfl, sport_id: american_football, name: CFL, country: CA, type: league, aliases: [Kanada Futbol Ligi]}
 - {id: korumali-futbol-ligi, sport_id: american_football, name: Korumalı Futbol 1. Ligi, name_en: Turkish American Football League, country: TR, type: league, aliases: [Türkiye Korumalı Futbol Ligi]}
 
-- {id: formula-1, sport_id: motorsport, name: Formula 1, country: WORLD, type: series, aliases: [F1]}
 - {id: motogp, sport_id: motorsport, name: MotoGP, country: WORLD, type: series, aliases: [Moto GP]}
 - {id: world-superbike, sport_id: motorsport, name: Dünya Superbike Şampiyonası, name_en: World Superbike, country: WORLD, type: series, aliases: [WorldSBK, WSBK, Superbike]}
 - {id: world-supersport, sport_id: motorsport, name: Dünya Supersport Şampiyonası, name_en: World Supersport, country: WORLD, type: series, aliases: [WorldSSP, Supersport]}

@@ -56,12 +56,14 @@ aba-league:
 nba:
   teams: Oklahoma City Thunder blue/orange, Denver Nuggets navy/gold, Houston Rockets red/black, New York Knicks blue/orange, San Antonio Spurs black/grey, Detroit Pistons red/blue, Boston Celtics green/white, Los Angeles Lakers purple/yellow, Cleveland Cavaliers claret/gold, Minnesota Timberwolves navy/green, Golden State Warriors blue/yellow, Orlando Magic blue/black, Philadelphia 76ers blue/red, Miami Heat red/black, Phoenix Suns purple/orange, Toronto Raptors red/black @CA, Atlanta Hawks red/yellow, LA Clippers navy/red, Milwaukee Bucks green/white, Portland Trail Blazers red/black, Dallas Mavericks blue/navy, Chicago Bulls red/black, Memphis Grizzlies sky/navy, Charlotte Hornets teal/purple, Indiana Pacers navy/yellow, Utah Jazz purple/white, Sacramento Kings purple/grey, New Orleans Pelicans navy/gold, Brooklyn Nets black/white, Washington Wizards navy/red
   is_daily: true
-  times: 03:00 04:30 06:00
+  times: 01:00 03:00 05:00
+  round_count: 82
 wnba:
   teams: Las Vegas Aces black/grey, Minnesota Lynx navy/green, New York Liberty teal/black, Indiana Fever navy/red, Phoenix Mercury purple/orange, Atlanta Dream red/sky, Seattle Storm green/yellow, Los Angeles Sparks purple/yellow, Chicago Sky sky/yellow, Dallas Wings navy/green
   is_daily: true
   is_calendar_year: true
   times: "01:00"
+  round_count: 44
 ncaa-basketball:
   teams: Duke blue/white, UConn navy/white, Kansas blue/red, Arizona red/navy, Gonzaga navy/red, Kentucky blue/white, Purdue gold/black, Michigan navy/yellow, UCLA sky/gold, North Carolina sky/white, Oregon green/yellow, San Diego State red/black
   is_daily: true

@@ -7,7 +7,7 @@ super-lig:
 premier-league:
   teams: Arsenal red/white, Manchester City sky/white, Liverpool red/white, Chelsea blue/white, Manchester United red/black, Aston Villa claret/sky, Newcastle United black/white, Tottenham Hotspur white/navy, Brighton & Hove Albion blue/white, Bournemouth red/black, Crystal Palace blue/red, Brentford red/white, Fulham white/black, Everton blue/white, Nottingham Forest red/white, Sunderland red/white, Leeds United white/blue, Coventry City sky/white, Ipswich Town blue/white, Hull City orange/black
   days: sat sun mon fri tue wed thu
-  times: 22:30 18:00
+  times: 18:00 22:30
   has_history: true
 la-liga:
   teams: Real Madrid white/gold, Barcelona blue/claret, Atlético Madrid red/white, Villarreal yellow/navy, Real Betis green/white, Athletic Club red/white, Real Sociedad blue/white, Celta Vigo sky/white, Valencia white/orange, Sevilla white/red, Getafe blue/white, Osasuna red/navy, Rayo Vallecano white/red, Espanyol blue/white, Alavés blue/white, Levante blue/claret, Elche white/green, Deportivo La Coruña blue/white, Racing Santander white/green, Málaga sky/white
@@ -16,15 +16,15 @@ la-liga:
 serie-a:
   teams: Inter blue/black, Napoli sky/white, Milan red/black, Juventus black/white, Roma claret/orange, Atalanta blue/black, Como blue/white, Bologna red/navy, Lazio sky/white, Fiorentina purple/white, Udinese black/white, Torino claret/white, Sassuolo green/black, Genoa red/navy, Parma yellow/blue, Cagliari red/navy, Lecce yellow/red, Venezia black/orange, Monza red/white, Frosinone yellow/blue
   days: sun sat mon fri tue wed thu
-  times: 22:45 17:00
+  times: 22:00 14:30
   has_history: true
 bundesliga:
   teams: Bayern München red/white, Borussia Dortmund yellow/black, Bayer Leverkusen red/black, RB Leipzig white/red, Stuttgart white/red, Eintracht Frankfurt black/red, Hoffenheim blue/white, Freiburg red/black, Mainz 05 red/white, Borussia Mönchengladbach black/green, Augsburg red/green, Werder Bremen green/white, Union Berlin red/yellow, Köln white/red, Hamburger SV blue/white, Schalke 04 blue/white, Paderborn blue/black, Elversberg white/black
-  times: 21:30 17:30
+  times: 16:30 21:30
   has_history: true
 ligue-1:
   teams: Paris Saint-Germain navy/red, Marseille white/sky, Monaco red/white, Lyon white/blue, Lille red/navy, Lens yellow/red, Strasbourg blue/white, Rennes red/black, Nice red/black, Toulouse purple/white, Brest red/white, Lorient orange/black, Paris FC navy/sky, Auxerre white/blue, Angers black/white, Le Havre sky/navy, Troyes blue/white, Le Mans red/yellow
-  times: 22:00 19:00
+  times: 22:45 19:00
   has_history: true
 tff-1-lig:
   teams: Antalyaspor red/white, Kayserispor yellow/red, Fatih Karagümrük red/black, Bursaspor green/white, Bodrum FK green/white, Sivasspor red/white, Pendikspor red/white, Bandırmaspor claret/white, Iğdır FK green/white, Keçiörengücü purple/white, Boluspor red/white, Manisa FK black/white, İstanbulspor yellow/black, Vanspor red/black, Sarıyer navy/white, Ümraniyespor red/white
@@ -103,6 +103,7 @@ mls:
   is_daily: true
   is_calendar_year: true
   times: 03:30 05:00 06:30
+  round_count: 34
 usl-championship:
   teams: Louisville City purple/gold, Sacramento Republic claret/gold, Phoenix Rising red/black, New Mexico United yellow/black, San Antonio FC black/red, Orange County orange/black, Oakland Roots black/teal, Las Vegas Lights sky/yellow, El Paso Locomotive navy/sky, Monterey Bay navy/teal, Charleston Battery yellow/black, Tampa Bay Rowdies green/yellow
   is_daily: true
@@ -116,6 +117,7 @@ afc-champions-league:
   teams: Vissel Kobe claret/white @JP, Kashima Antlers red/navy @JP, Sanfrecce Hiroshima purple/white @JP, Machida Zelvia blue/gold @JP, Jeonbuk Hyundai green/yellow @KR, Ulsan HD blue/yellow @KR, FC Seoul red/black @KR, Pohang Steelers red/black @KR, Shanghai Port red/white @CN, Shanghai Shenhua blue/white @CN, Buriram United navy/white @TH, Johor Darul Ta'zim blue/red @MY
   is_daily: true
   times: 11:30 13:00
+  round_count: 8
 tff-2-lig:
   teams: Ankaragücü yellow/navy, Sakaryaspor green/black, Hatayspor claret/white, Şanlıurfaspor yellow/green, Elazığspor claret/white, Altınordu red/navy, Menemen FK yellow/navy, İskenderunspor orange/blue, Kastamonuspor red/black, İnegölspor claret/white, 1461 Trabzon claret/sky, Fethiyespor navy/white
   is_daily: true

@@ -20,6 +20,7 @@ handball-world-championship:
   is_daily: true
   is_calendar_year: true
   times: 00:00 01:30 03:00 04:30
+  round_count: 9
 other-handball:
   teams: Zeekstar Tokyo navy/gold @JP, Toyoda Gosei Blue Falcon blue/white @JP, Brave Kings Kariya red/black @JP, Osaki Osol green/white @JP, Red Tornado Saga red/white @JP, Daido Phenix red/navy @JP, Ryukyu Corazon red/yellow @JP, Wakunaga Leolic blue/red @JP, Golden Wolves Fukuoka gold/black @JP, Earth Friends BM blue/green @JP, Doosan navy/white @KR, SK Hawks red/orange @KR, Incheon City blue/sky @KR, Hanam City green/navy @KR, Chungnam Province blue/yellow @KR, Sangmu Phoenix red/black @KR
   is_daily: true

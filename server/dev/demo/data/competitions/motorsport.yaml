@@ -5,7 +5,7 @@ formula-1: &weekend
   athlete_count: 22
   days: fri sat sun
   times: 17:00 13:30
-  venues: [Bahreyn GP, Türkiye GP, Monako GP, İspanya GP, Avusturya GP, Britanya GP, Belçika GP, Macaristan GP, İtalya GP, Azerbaycan GP, Katar GP, Abu Dabi GP]
+  venues: [Bahreyn GP, Suudi Arabistan GP, Türkiye GP, Miami GP, Emilia-Romagna GP, Monako GP, Barselona GP, Kanada GP, Portekiz GP, Fransa GP, Avusturya GP, Britanya GP, Almanya GP, Belçika GP, Macaristan GP, Hollanda GP, İtalya GP, İspanya GP, Azerbaycan GP, Singapur GP, ABD GP, São Paulo GP, Katar GP, Abu Dabi GP]
   has_history: true
 formula-2: &junior
   <<: *weekend
@@ -20,7 +20,7 @@ motogp: &motorcycles
   teams: Ducati Lenovo red/white @IT, Aprilia Racing black/red @IT, Gresini Racing sky/red @IT, Red Bull KTM orange/navy @AT, VR46 Racing yellow/black @IT, Monster Yamaha blue/black @JP, Honda HRC red/blue @JP, Pramac Racing purple/blue @IT, Trackhouse blue/black @US, Tech3 orange/black @FR
   athlete_count: 20
   times: 15:00 11:45
-  venues: [Katar GP, Portekiz GP, İspanya GP, Fransa GP, İtalya GP, Hollanda GP, Almanya GP, Çekya GP, San Marino GP, Valensiya GP]
+  venues: [Katar GP, Tayland GP, Hindistan GP, Türkiye GP, İspanya GP, Fransa GP, Katalonya GP, İtalya GP, Macaristan GP, Çekya GP, Hollanda GP, Almanya GP, Britanya GP, Aragón GP, San Marino GP, Avusturya GP, Endonezya GP, Malezya GP, Brezilya GP, Arjantin GP, Portekiz GP, Valensiya GP]
 moto2: &support
   <<: *motorcycles
   teams: KTM Ajo orange/navy @FI, Aspar Team sky/white @ES, Intact GP blue/white @DE, MSi Racing black/red @ES, Honda Team Asia red/white @JP
@@ -32,6 +32,7 @@ world-supersport:
   <<: *support
   teams: Ten Kate Racing blue/white @NL, Evan Bros blue/yellow @IT, Orelac Racing green/black @ES, PTR Triumph black/yellow @GB, Feel Racing red/white @IT
   venues: &superbike_circuits [Portimão, Assen, Most, Misano, Donington Park, Magny-Cours, Jerez]
+  round_count: 12
 
 # Together these keep a session running at every minute of the day.
 indycar: &daily
@@ -41,6 +42,7 @@ indycar: &daily
   is_daily: true
   times: 00:00 22:00
   venues: [St. Petersburg, Long Beach, Indianapolis, Detroit, Road America, Laguna Seca]
+  round_count: 18
 nascar:
   <<: *daily
   teams: Hendrick Motorsports blue/white, Joe Gibbs Racing black/red, Team Penske, 23XI Racing red/black, RFK Racing navy/white

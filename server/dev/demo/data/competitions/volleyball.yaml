@@ -34,6 +34,7 @@ volleyball-nations-league-women: &nations
   is_daily: true
   is_calendar_year: true
   times: 04:00 06:00 08:00
+  round_count: 12
 volleyball-nations-league: {<<: *nations, times: 00:00 02:00 10:00}
 other-volleyball:
   teams: Suntory Sunbirds red/white @JP, Osaka Bluteon blue/white @JP, JTEKT Stings white/black @JP, Wolfdogs Nagoya red/black @JP, Hyundai Skywalkers black/sky @KR, Korean Air Jumbos sky/navy @KR, Samsung Bluefangs blue/white @KR, Woori Card blue/sky @KR
