@@ -1,5 +1,6 @@
 """Creates, migrates and fills the development database: `python -m dev.prepare`."""
 
+import gc
 import sys
 
 import psycopg
@@ -60,4 +61,6 @@ def main() -> None:
 
 
 if __name__ == "__main__":
+    # The process is short and keeps what it allocates; collections would take a fifth of its time.
+    gc.disable()
     main()
