@@ -18,7 +18,7 @@ from naklen.core.errors import InvalidInputError
 from naklen.core.schemas import CountryCode, HexColor, Identifier, Schema, ShortText
 from naklen.core.text import create_slug, fold_text
 
-LEGAL_FORM_WORDS = frozenset({"fc", "cf", "afc", "sk", "fk", "jk"})
+LEGAL_FORM_WORDS = frozenset({"fc", "cf", "afc", "sk", "fk", "jk", "as"})
 MAX_SLUG_LENGTH = 80
 REGION_CODES = ("EU", "WORLD")
 
@@ -51,7 +51,8 @@ class TeamReference(Schema):
 def get_lookup_keys(name: str) -> list[str]:
     """Return the alias keys to try for `name`: as written, then without its legal form."""
     key = fold_text(name)
-    core_key = " ".join(word for word in key.split() if word not in LEGAL_FORM_WORDS)
+    words = key.removesuffix(" a s").split()  # "A.Ş." folds to two words.
+    core_key = " ".join(word for word in words if word not in LEGAL_FORM_WORDS)
     return [key, core_key] if core_key and core_key != key else [key]
 
 
@@ -97,7 +98,7 @@ class TeamResolver:
         aliases = select(TeamAlias.key, Team).join(Team).where(match_any(TeamAlias.key, keys))
         for key, team in session.execute(aliases):
             self._teams_by_key[key].append(team)
-        teams = session.scalars(select(Team).where(match_any(Team.id, ids)))
+        teams = session.scalars(select(Team).where(match_any(Team.id, ids))) if ids else ()
         self._teams_by_id = {team.id: team for team in teams}
 
     def resolve_id(self, reference: TeamReference, competition: Competition) -> str:

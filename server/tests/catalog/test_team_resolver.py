@@ -7,6 +7,8 @@ from tests.factories import create_record, get_events, get_only_event
     ("competition", "home", "expected_id"),
     [
         ("super-lig", "KASIMPAŞA SK", "kasimpasa"),
+        ("super-lig", "TRABZONSPOR A.Ş.", "trabzonspor"),
+        ("super-lig", "Galatasaray İstanbul AŞ", "galatasaray"),
         ("champions-league", "FC Internazionale Milano", "inter"),
         ("champions-league", "Bayern Munich", "bayern-munih"),
         ("world-cup", "Turkey", "turkiye"),

@@ -6,7 +6,7 @@
 - {id: rb-leipzig, name: RB Leipzig, short_name: Leipzig, abbreviation: RBL, country_code: DE, colors: ["#DD0741", "#FFFFFF"]}
 - {id: eintracht-frankfurt, name: Eintracht Frankfurt, short_name: Frankfurt, abbreviation: SGE, country_code: DE, colors: ["#111111", "#E1000F"], aliases: [E. Frankfurt]}
 - {id: stuttgart, name: Stuttgart, abbreviation: VFB, country_code: DE, colors: ["#E32219", "#FFFFFF"], aliases: [VfB Stuttgart]}
-- {id: borussia-monchengladbach, name: Borussia Mönchengladbach, short_name: Gladbach, abbreviation: BMG, country_code: DE, colors: ["#111111", "#00A650"], aliases: [Mönchengladbach, M'gladbach, B. Mönchengladbach]}
+- {id: borussia-monchengladbach, name: Borussia Mönchengladbach, short_name: Gladbach, abbreviation: BMG, country_code: DE, colors: ["#111111", "#00A650"], aliases: [Mönchengladbach, M'gladbach, B. Mönchengladbach, Bor. Mönchengladbach]}
 - {id: heidenheim, name: Heidenheim, abbreviation: FCH, country_code: DE, colors: ["#E2001A", "#0B4EA2"], aliases: [1. FC Heidenheim 1846]}
 - {id: koln, name: Köln, name_en: Cologne, abbreviation: KOE, country_code: DE, colors: ["#ED1C24", "#FFFFFF"], aliases: [1. FC Köln]}
 - {id: union-berlin, name: Union Berlin, abbreviation: FCU, country_code: DE, colors: ["#EB1923", "#FDDC02"], aliases: [1. FC Union Berlin]}
@@ -19,6 +19,6 @@
 - {id: paderborn, name: Paderborn, abbreviation: SCP, country_code: DE, colors: ["#005CA9", "#111111"], aliases: [SC Paderborn 07]}
 - {id: elversberg, name: Elversberg, abbreviation: ELV, country_code: DE, colors: ["#111111", "#FFFFFF"], aliases: [SV 07 Elversberg, SV Elversberg]}
 - {id: werder-bremen, name: Werder Bremen, short_name: Bremen, abbreviation: SVW, country_code: DE, colors: ["#1D9053", "#FFFFFF"], aliases: [SV Werder Bremen, W. Bremen]}
-- {id: hoffenheim, name: Hoffenheim, abbreviation: TSG, country_code: DE, colors: ["#1961B5", "#FFFFFF"], aliases: [TSG 1899 Hoffenheim, TSG Hoffenheim]}
+- {id: hoffenheim, name: Hoffenheim, abbreviation: TSG, country_code: DE, colors: ["#1961B5", "#FFFFFF"], aliases: [TSG 1899 Hoffenheim, TSG Hoffenheim, 1899 Hoffenheim]}
 - {id: wolfsburg, name: Wolfsburg, abbreviation: WOB, country_code: DE, colors: ["#65B32E", "#FFFFFF"], aliases: [VfL Wolfsburg]}
 - {id: hertha-berlin, name: Hertha Berlin, short_name: Hertha, abbreviation: BSC, country_code: DE, colors: ["#005CA9", "#FFFFFF"], aliases: [Hertha BSC]}

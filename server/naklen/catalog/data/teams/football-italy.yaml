@@ -5,7 +5,7 @@
 - {id: juventus, name: Juventus, abbreviation: JUV, country_code: IT, colors: ["#111111", "#FFFFFF"], aliases: [Juve]}
 - {id: napoli, name: Napoli, abbreviation: NAP, country_code: IT, colors: ["#12A0D7", "#FFFFFF"], aliases: [SSC Napoli]}
 - {id: roma, name: Roma, abbreviation: ROM, country_code: IT, colors: ["#8E1F2F", "#F0BC42"], aliases: [AS Roma]}
-- {id: lazio, name: Lazio, abbreviation: LAZ, country_code: IT, colors: ["#87D8F7", "#14284B"], aliases: [SS Lazio]}
+- {id: lazio, name: Lazio, abbreviation: LAZ, country_code: IT, colors: ["#87D8F7", "#14284B"], aliases: [SS Lazio, Lazio Roma]}
 - {id: atalanta, name: Atalanta, abbreviation: ATA, country_code: IT, colors: ["#1E71B8", "#111111"], aliases: [Atalanta BC]}
 - {id: fiorentina, name: Fiorentina, abbreviation: FIO, country_code: IT, colors: ["#482E92", "#FFFFFF"], aliases: [ACF Fiorentina]}
 - {id: bologna, name: Bologna, abbreviation: BOL, country_code: IT, colors: ["#A21C26", "#14284B"], aliases: [Bologna FC 1909]}

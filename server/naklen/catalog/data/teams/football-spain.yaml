@@ -5,13 +5,13 @@
 - {id: atletico-madrid, name: Atlético Madrid, short_name: Atlético, abbreviation: ATM, country_code: ES, colors: ["#CB3524", "#272E61"], aliases: [Club Atlético de Madrid, Atlético de Madrid, Atl. Madrid, A. Madrid, Atleti]}
 - {id: athletic-bilbao, name: Athletic Bilbao, short_name: Athletic, abbreviation: ATH, country_code: ES, colors: ["#EE2523", "#FFFFFF"], aliases: [Athletic Club, Ath. Bilbao, A. Bilbao]}
 - {id: osasuna, name: Osasuna, abbreviation: OSA, country_code: ES, colors: ["#D91A21", "#14284B"], aliases: [CA Osasuna]}
-- {id: alaves, name: Alavés, abbreviation: ALA, country_code: ES, colors: ["#0761AF", "#FFFFFF"], aliases: [Deportivo Alavés]}
+- {id: alaves, name: Alavés, abbreviation: ALA, country_code: ES, colors: ["#0761AF", "#FFFFFF"], aliases: [Deportivo Alavés, CD Alavés]}
 - {id: elche, name: Elche, abbreviation: ELC, country_code: ES, colors: ["#00843D", "#FFFFFF"]}
 - {id: getafe, name: Getafe, abbreviation: GET, country_code: ES, colors: ["#005999", "#FFFFFF"]}
 - {id: girona, name: Girona, abbreviation: GIR, country_code: ES, colors: ["#CD2534", "#FFFFFF"]}
 - {id: levante, name: Levante, abbreviation: LEV, country_code: ES, colors: ["#B4053F", "#005CA5"], aliases: [Levante UD]}
 - {id: malaga, name: Málaga, abbreviation: MAL, country_code: ES, colors: ["#0070C0", "#FFFFFF"]}
-- {id: celta-vigo, name: Celta Vigo, abbreviation: CEL, country_code: ES, colors: ["#8AC3EE", "#E5254E"], aliases: [RC Celta de Vigo, Celta de Vigo, Celta]}
+- {id: celta-vigo, name: Celta Vigo, abbreviation: CEL, country_code: ES, colors: ["#8AC3EE", "#E5254E"], aliases: [RC Celta de Vigo, Celta de Vigo, Celta, RC Celta]}
 - {id: deportivo-la-coruna, name: Deportivo La Coruña, short_name: Deportivo, abbreviation: DEP, country_code: ES, colors: ["#0B4EA2", "#FFFFFF"], aliases: [RC Deportivo La Coruña, La Coruña, Depor]}
 - {id: espanyol, name: Espanyol, abbreviation: ESP, country_code: ES, colors: ["#007FC8", "#FFFFFF"], aliases: [RCD Espanyol de Barcelona, RCD Espanyol]}
 - {id: mallorca, name: Mallorca, abbreviation: MLL, country_code: ES, colors: ["#E20613", "#111111"], aliases: [RCD Mallorca, Real Mallorca]}

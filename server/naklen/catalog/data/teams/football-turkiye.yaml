@@ -1,17 +1,17 @@
 # Turkish clubs.
 
-- {id: galatasaray, name: Galatasaray, abbreviation: GS, country_code: TR, colors: ["#A90432", "#FDB912"], aliases: [Cimbom, Cim Bom, GS, G.Saray, Aslan]}
-- {id: fenerbahce, name: Fenerbahçe, abbreviation: FB, country_code: TR, colors: ["#163962", "#FFED00"], aliases: [FB, Fener, F.Bahçe, Kanarya, Sarı Kanarya]}
-- {id: besiktas, name: Beşiktaş, abbreviation: BJK, country_code: TR, colors: ["#111111", "#FFFFFF"], aliases: [BJK, Kartal, Kara Kartal]}
+- {id: galatasaray, name: Galatasaray, abbreviation: GS, country_code: TR, colors: ["#A90432", "#FDB912"], aliases: [Cimbom, Cim Bom, GS, G.Saray, Aslan, Galatasaray İstanbul]}
+- {id: fenerbahce, name: Fenerbahçe, abbreviation: FB, country_code: TR, colors: ["#163962", "#FFED00"], aliases: [FB, Fener, F.Bahçe, Kanarya, Sarı Kanarya, Fenerbahçe İstanbul]}
+- {id: besiktas, name: Beşiktaş, abbreviation: BJK, country_code: TR, colors: ["#111111", "#FFFFFF"], aliases: [BJK, Kartal, Kara Kartal, Beşiktaş İstanbul]}
 - {id: trabzonspor, name: Trabzonspor, abbreviation: TS, country_code: TR, colors: ["#7A1433", "#6CB7E6"], aliases: [TS, Trabzon, Karadeniz Fırtınası]}
 - {id: basaksehir, name: Başakşehir, abbreviation: BŞK, country_code: TR, colors: ["#F26522", "#14284B"], aliases: [İstanbul Başakşehir, RAMS Başakşehir, Medipol Başakşehir, İBFK]}
 - {id: samsunspor, name: Samsunspor, abbreviation: SAM, country_code: TR, colors: ["#D2122E", "#FFFFFF"], aliases: [Samsun]}
-- {id: goztepe, name: Göztepe, abbreviation: GÖZ, country_code: TR, colors: ["#FFD200", "#D2122E"], aliases: [Göz Göz]}
+- {id: goztepe, name: Göztepe, abbreviation: GÖZ, country_code: TR, colors: ["#FFD200", "#D2122E"], aliases: [Göz Göz, Göztepe İzmir]}
 - {id: konyaspor, name: Konyaspor, abbreviation: KON, country_code: TR, colors: ["#00843D", "#FFFFFF"], aliases: [Atiker Konyaspor, Tümosan Konyaspor, Konya]}
 - {id: caykur-rizespor, name: Çaykur Rizespor, short_name: Rizespor, abbreviation: RİZ, country_code: TR, colors: ["#00875A", "#0B4EA2"], aliases: [Ç. Rizespor, Ç. Rize, Rize]}
 - {id: alanyaspor, name: Alanyaspor, abbreviation: ALN, country_code: TR, colors: ["#F47920", "#00843D"], aliases: [Corendon Alanyaspor, Alanya]}
 - {id: gaziantep-fk, name: Gaziantep FK, short_name: Gaziantep, abbreviation: GFK, country_code: TR, colors: ["#D2122E", "#111111"], aliases: [Gazişehir Gaziantep FK, Gazişehir Gaziantep]}
-- {id: kasimpasa, name: Kasımpaşa, abbreviation: KAS, country_code: TR, colors: ["#14284B", "#FFFFFF"]}
+- {id: kasimpasa, name: Kasımpaşa, abbreviation: KAS, country_code: TR, colors: ["#14284B", "#FFFFFF"], aliases: [Kasımpaşa İstanbul]}
 - {id: eyupspor, name: Eyüpspor, abbreviation: EYP, country_code: TR, colors: ["#5B2C86", "#FFD200"], aliases: [ikas Eyüpspor]}
 - {id: kocaelispor, name: Kocaelispor, abbreviation: KOC, country_code: TR, colors: ["#00843D", "#111111"], aliases: [Kocaeli]}
 - {id: genclerbirligi, name: Gençlerbirliği, abbreviation: GB, country_code: TR, colors: ["#D2122E", "#111111"], aliases: [G.Birliği, Natura Dünyası Gençlerbirliği]}
@@ -23,7 +23,7 @@
 - {id: fatih-karagumruk, name: Fatih Karagümrük, short_name: Karagümrük, abbreviation: FKG, country_code: TR, colors: ["#D2122E", "#111111"], aliases: [F. Karagümrük]}
 - {id: sivasspor, name: Sivasspor, abbreviation: SİV, country_code: TR, colors: ["#D2122E", "#FFFFFF"], aliases: [Sivas]}
 - {id: adana-demirspor, name: Adana Demirspor, short_name: Adana Demir, abbreviation: ADS, country_code: TR, colors: ["#14284B", "#6CABDD"], aliases: [A. Demirspor, ADS]}
-- {id: hatayspor, name: Hatayspor, abbreviation: HAT, country_code: TR, colors: ["#7A1433", "#FFFFFF"], aliases: [Hatay]}
+- {id: hatayspor, name: Hatayspor, abbreviation: HAT, country_code: TR, colors: ["#7A1433", "#FFFFFF"], aliases: [Hatay, Atakaş Hatayspor]}
 - {id: bodrum-fk, name: Bodrum FK, abbreviation: BOD, country_code: TR, colors: ["#00843D", "#FFFFFF"], aliases: [Bodrumspor, Sipay Bodrum FK]}
 - {id: ankaragucu, name: Ankaragücü, abbreviation: AG, country_code: TR, colors: ["#FFD200", "#14284B"], aliases: [MKE Ankaragücü]}
 - {id: bursaspor, name: Bursaspor, abbreviation: BUR, country_code: TR, colors: ["#00843D", "#FFFFFF"], aliases: [Timsah]}
