@@ -24,7 +24,13 @@ export function StackHeader({ title, subtitle, children }) {
       <BackButton />
       <View style={styles.titles}>
         {Boolean(title) && (
-          <ThemedText variant="title" role="heading" numberOfLines={1}>
+          <ThemedText
+            variant="title"
+            role="heading"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            minimumFontScale={0.75}
+          >
             {title}
           </ThemedText>
         )}

@@ -34,6 +34,7 @@ def select_fields(schema: type[Schema]) -> Select[Any]:
 
 SELECT_STATES = select_fields(EventState)
 SELECT_SUMMARIES = select_fields(EventSummary)
+SUMMARY_FIELD_NAMES = SELECT_SUMMARIES.selected_columns.keys()
 
 
 def match_day(day: date, time_zone: ZoneInfo) -> ColumnElement[bool]:
@@ -51,7 +52,10 @@ def match_day(day: date, time_zone: ZoneInfo) -> ColumnElement[bool]:
 
 def create_summaries(session: Session, rows: Sequence[AnyRow]) -> list[EventSummary]:
     """Convert rows of `SELECT_SUMMARIES` and attach their broadcasts."""
-    events = [EventSummary.model_validate(row._asdict()) for row in rows]
+    events = [
+        EventSummary.model_validate(dict(zip(SUMMARY_FIELD_NAMES, row, strict=True)))
+        for row in rows
+    ]
     broadcasts = resolve_broadcasts(session, events)
     for event in events:
         event.broadcasts = broadcasts[event.id]

@@ -18,8 +18,11 @@ def load_competition_detail(session: Session, competition_id: str) -> Competitio
         Event.start_at >= get_current_time() - SPORTS[competition.sport_id].usual_duration,
     ).order_by(Event.start_at, Event.id)
     events = load_summaries(session, query.limit(MAX_SCHEDULE_ONLY_COUNT))
+    event_list = create_event_list(session, events)
+    # A client reads entities from the normalized lists, so they hold it even with no events.
+    event_list.competitions = [competition]
     return CompetitionDetail(
         **dict(competition),
-        **dict(create_event_list(session, events)),
+        **dict(event_list),
         seasons=list_seasons(session, competition),
     )

@@ -54,6 +54,12 @@ def test_competition_lists_its_coming_events_that_have_no_season(client, service
     assert [event["homeTeamId"] for event in events] == ["cc"]
 
 
+def test_competition_is_in_its_own_normalized_list(client):
+    competitions = client.get("/competitions/super-lig").json()["competitions"]
+
+    assert [competition["id"] for competition in competitions] == ["super-lig"]
+
+
 def test_competition_without_data_has_no_seasons(client):
     assert client.get("/competitions/super-lig").json()["seasons"] == []
 

@@ -11,7 +11,7 @@ import {
 } from '../../store/entities/hooks';
 import { createStylesHook, spacing } from '../../theme';
 import { isWatchablePhase } from '../../utils/eventPhase';
-import { getLocalName } from '../../utils/names';
+import { getEventCompetitionName } from '../competitionName';
 import { ThemedText, Touchable } from '../ui';
 import { ChannelColumn } from './ChannelColumn';
 import { SessionBody } from './SessionBody';
@@ -59,7 +59,7 @@ export const EventRow = memo(function EventRowContent({
               color="textSubdued"
               numberOfLines={1}
             >
-              {getLocalName(competition, t)}
+              {getEventCompetitionName(event, competition, t)}
             </ThemedText>
           )}
           {teams.home && teams.away ? (

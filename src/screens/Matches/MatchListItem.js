@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AdSlot } from '../../components/AdSlot';
+import { getCompetitionName } from '../../components/competitionName';
 import { CompetitionLogo } from '../../components/CompetitionLogo';
 import { EventRow } from '../../components/EventRow';
 import { Glyph, PanelSlice, ThemedText, Touchable } from '../../components/ui';
 import { useCompetition } from '../../store/entities/hooks';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
-import { getLocalName, getRoundName } from '../../utils/names';
+import { getRoundName } from '../../utils/names';
 
 function SectionHeader({ leading, title, subtitle, onPress }) {
   const Container = onPress ? Touchable : View;
@@ -37,7 +38,7 @@ function LeagueHeader({ item }) {
   return (
     <SectionHeader
       leading={<CompetitionLogo competition={competition} />}
-      title={getLocalName(competition, t)}
+      title={getCompetitionName(competition, t)}
       subtitle={getRoundName(item, t)}
       onPress={() =>
         navigation.push('LeagueDetail', { competitionId: competition.id })

@@ -16,11 +16,13 @@ function buildSection(header, events, showsCompetition) {
   return markPanelEnds([header, ...rows]);
 }
 
-/** The round or group, if all of `events` share it. */
+/** The round or group, if all of `events` share it. A session's title already names its round. */
 function findCommonRound(events) {
   const [{ round, groupName }] = events;
   return {
-    round: events.every(event => event.round === round) ? round : null,
+    round: events.every(event => event.round === round && !event.sessionType)
+      ? round
+      : null,
     groupName: events.every(event => event.groupName === groupName)
       ? groupName
       : null,

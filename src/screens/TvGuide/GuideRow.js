@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AlertBell } from '../../components/AlertBell';
 import { ChannelChip } from '../../components/ChannelChip';
+import { getEventCompetitionName } from '../../components/competitionName';
 import { CompetitionLogo } from '../../components/CompetitionLogo';
 import { ThemedText, Touchable } from '../../components/ui';
 import {
@@ -19,7 +20,7 @@ import {
   isOnAirPhase,
   isWatchablePhase,
 } from '../../utils/eventPhase';
-import { getEventTitle, getLocalName } from '../../utils/names';
+import { getEventTitle } from '../../utils/names';
 
 const TIME_WIDTH = 68;
 
@@ -56,15 +57,14 @@ export function GuideRow({ eventId, broadcasts }) {
     t,
   );
 
-  const competitionName = getLocalName(competition, t);
+  const competitionName = getEventCompetitionName(event, competition, t);
   const time = event.isStartTimeConfirmed
     ? formatTime(event.startAt)
     : t('sports:phases.timeUnknown');
   const score =
     event.homeScore === null ? null : `${event.homeScore}-${event.awayScore}`;
   const restingColor = isWatchablePhase(phase) ? 'text' : 'textSubdued';
-  const hasBell =
-    !event.isScheduleOnly && isWatchablePhase(phase) && score === null;
+  const hasBell = isWatchablePhase(phase) && score === null;
   // The free-to-air note follows the last chip, so free channels come last.
   const orderedBroadcasts = sortBy(broadcasts, 'isFreeToAir');
 

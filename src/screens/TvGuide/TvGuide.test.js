@@ -3,6 +3,7 @@ import { Button } from 'react-native';
 import {
   CHANNELS,
   createBroadcast,
+  createCompetition,
   createEvent,
   createEventList,
   createLiveEvent,
@@ -90,4 +91,28 @@ test('a picked date without broadcasts shows the empty state', async () => {
   await pressControl('button', '1 March');
 
   expect(screen.getByText('No broadcasts listed')).toBeOnTheScreen();
+});
+
+test('a schedule-only event outside the catalog shows its title and the typed league', async () => {
+  const event = createEvent({
+    competitionId: 'other-football',
+    isScheduleOnly: true,
+    seasonId: null,
+    round: 'Şili Ligi',
+    homeTeamId: null,
+    awayTeamId: null,
+    title: 'Colo-Colo - Cobresal',
+    broadcasts: [createBroadcast()],
+  });
+  const competitions = [createCompetition('other-football', 'Diğer')];
+
+  await renderGuide({
+    routes: { 'GET /broadcasts': createEventList([event], { competitions }) },
+  });
+
+  expect(
+    screen.getByRole('button', {
+      name: '21:00, Colo-Colo - Cobresal, Şili Ligi',
+    }),
+  ).toBeOnTheScreen();
 });
