@@ -7,6 +7,8 @@ from naklen.alerts.router import router as alerts_router
 from naklen.broadcasts.listings.router import router as listings_router
 from naklen.broadcasts.router import router as broadcasts_router
 from naklen.catalog.router import router as catalog_router
+from naklen.core.connection_limiter import ConnectionLimiter
+from naklen.core.database import REQUEST_CONNECTION_COUNT
 from naklen.core.error_handlers import ERROR_RESPONSES, add_error_handlers
 from naklen.core.errors import ConfigurationError
 from naklen.core.health import router as health_router
@@ -25,8 +27,8 @@ from naklen.search.router import router as search_router
 from naklen.standings.router import router as standings_router
 from naklen.sync.router import router as sync_router
 
-# Routes are matched in order, so the most requested come first. Cached reads skip the rate
-# counter, which costs more than they do.
+# Routes are matched in order, so the most requested come first. Cached reads count only their
+# misses, because the shared rate counter costs more than a hit does.
 CACHED_ROUTERS = (events_router, live_router, catalog_router, standings_router, health_router)
 RATE_LIMITED_ROUTERS = (search_router, media_router, accounts_router, sync_router, alerts_router)
 OPERATOR_ROUTERS = (ingestion_router, broadcasts_router, listings_router, media_operator_router)
@@ -58,5 +60,6 @@ def create_api(services: Services) -> FastAPI:
     app.add_middleware(RequestGuardMiddleware, settings=services.settings)
     app.state.services = services
     app.state.rate_counter = RateCounter(services.redis, services.settings.deployment_name)
+    app.state.connection_limiter = ConnectionLimiter(REQUEST_CONNECTION_COUNT)
     app.state.response_cache = ResponseCache(services)
     return app

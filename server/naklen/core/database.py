@@ -28,6 +28,21 @@ from naklen.core.errors import InvalidInputError, NotFoundError
 JsonObject = dict[str, Any]
 AnyRow = Row[*tuple[Any, ...]]
 
+# Each has its own share of the pool, so that a surge of writes does not delay the scores.
+REQUEST_CONNECTION_COUNT = 10
+CACHE_CONNECTION_COUNT = 5
+# A host that vanishes closes no socket. Keepalives let the client abandon its query, and the
+# server release the client's locks, within 30 s.
+CONNECTION_OPTIONS = {
+    "connect_timeout": 3,
+    "keepalives_idle": 10,
+    "keepalives_interval": 5,
+    "keepalives_count": 3,
+    "tcp_user_timeout": 30_000,
+    "options": "-c timezone=UTC"
+    " -c tcp_keepalives_idle=10 -c tcp_keepalives_interval=5 -c tcp_keepalives_count=3",
+}
+
 
 class Base(DeclarativeBase):
     metadata = MetaData(
@@ -56,10 +71,12 @@ class Base(DeclarativeBase):
 def create_database_engine(database_url: str) -> Engine:
     return create_engine(
         make_url(database_url).set(drivername="postgresql+psycopg"),
+        pool_size=REQUEST_CONNECTION_COUNT + CACHE_CONNECTION_COUNT,
+        max_overflow=0,
         pool_pre_ping=True,
         pool_timeout=5,
         hide_parameters=True,
-        connect_args={"connect_timeout": 3, "options": "-c timezone=UTC"},
+        connect_args=CONNECTION_OPTIONS,
     )
 
 

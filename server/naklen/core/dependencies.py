@@ -1,6 +1,6 @@
 """FastAPI dependencies shared by the routers."""
 
-from collections.abc import Iterator
+from collections.abc import AsyncIterator, Iterator
 from typing import Annotated
 
 from fastapi import APIRouter, Depends
@@ -8,6 +8,7 @@ from fastapi.requests import HTTPConnection
 from fastapi.security import HTTPBearer
 from sqlalchemy.orm import Session
 
+from naklen.core.connection_limiter import ConnectionLimiter
 from naklen.core.operator_token import OPERATOR_PATH_PREFIX, check_operator_token
 from naklen.core.services import Services
 
@@ -20,7 +21,16 @@ async def get_services(connection: HTTPConnection) -> Services:
 AppServices = Annotated[Services, Depends(get_services)]
 
 
-def get_session(services: AppServices) -> Iterator[Session]:
+async def reserve_connection(connection: HTTPConnection) -> AsyncIterator[None]:
+    limiter: ConnectionLimiter = connection.app.state.connection_limiter
+    async with limiter.reserve_connection():
+        yield
+
+
+ConnectionReservation = Annotated[None, Depends(reserve_connection, scope="function")]
+
+
+def get_session(services: AppServices, _reservation: ConnectionReservation) -> Iterator[Session]:
     with services.begin_transaction() as session:
         yield session
 

@@ -34,7 +34,11 @@ class RateCounter:
             except RedisError as error:
                 logger.warning("rate_limit_not_shared", error_type=type(error).__name__)
                 self._redis_retry_time = time.monotonic() + REDIS_RETRY_DELAY_SECONDS
-        return enforce_rate(self._local_limiter, rate, name, client_key)
+        return self.count_local_request(rate, name, client_key)
+
+    def count_local_request(self, rate: RateLimitItem, name: str, client_key: str) -> None:
+        """Count in this process only. It does not block, so the event loop can call it."""
+        enforce_rate(self._local_limiter, rate, name, client_key)
 
 
 def enforce_rate(limiter: FixedWindowRateLimiter, rate: RateLimitItem, *key_parts: str) -> None:

@@ -23,10 +23,20 @@ def get_client_key(host: str) -> str:
     return str(address.ipv4_mapped or network)
 
 
+def get_connection_key(connection: HTTPConnection) -> str:
+    return get_client_key(connection.client.host if connection.client else "unknown")
+
+
 def count_request(connection: HTTPConnection, name: str, rate: str) -> None:
     counter: RateCounter = connection.app.state.rate_counter
-    host = connection.client.host if connection.client else "unknown"
-    counter.count_request(parse(rate), name, get_client_key(host))
+    counter.count_request(parse(rate), name, get_connection_key(connection))
+
+
+def count_cache_miss(connection: HTTPConnection) -> None:
+    """Apply CACHE_MISS_RATE_LIMIT to a request that is about to start a database load."""
+    counter: RateCounter = connection.app.state.rate_counter
+    rate = parse(connection.app.state.services.settings.cache_miss_rate_limit)
+    counter.count_local_request(rate, "cache-miss", get_connection_key(connection))
 
 
 def limit_rate(name: str, rate: str) -> Callable[[HTTPConnection], None]:

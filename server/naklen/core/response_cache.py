@@ -15,6 +15,10 @@ from fastapi.routing import APIRoute
 from pydantic import BaseModel
 from sqlalchemy.orm import Session
 
+from naklen.core.connection_limiter import ConnectionLimiter
+from naklen.core.database import CACHE_CONNECTION_COUNT
+from naklen.core.errors import UnavailableError
+from naklen.core.rate_limit import count_cache_miss
 from naklen.core.services import Services
 
 # How long a body is served once a change may have outdated it. It also limits the rebuild rate.
@@ -23,6 +27,7 @@ MAX_STALE_SECONDS = 0.85
 MAX_AGE_SECONDS = 10
 MAX_TOTAL_BYTES = 64 * 1024 * 1024
 ENTRY_OVERHEAD_BYTES = 2048
+LOAD_TIMEOUT_SECONDS = 10
 
 LoadResponse = Callable[[Session], BaseModel]
 
@@ -50,12 +55,21 @@ def get_quarter_hour() -> int:
     return int(time.time() // 900)
 
 
+async def wait_for_load(task: asyncio.Task[EncodedBody]) -> None:
+    """A timeout or a cancellation leaves `task` running for the other requests that share it."""
+    if not task.done():
+        await asyncio.wait([task], timeout=LOAD_TIMEOUT_SECONDS)
+    if not task.done():
+        raise UnavailableError("The database does not respond; retry later")
+
+
 class ResponseCache:
     """A least-recently-used cache in which concurrent requests for one key share one query."""
 
     def __init__(self, services: Services, max_total_bytes: int = MAX_TOTAL_BYTES) -> None:
         self._services = services
         self._max_total_bytes = max_total_bytes
+        self._connection_limiter = ConnectionLimiter(CACHE_CONNECTION_COUNT)
         self._entries: OrderedDict[str, Entry] = OrderedDict()
         self._keys_by_event_id: dict[str, set[str]] = {}
         self._change_count = 0
@@ -83,18 +97,26 @@ class ResponseCache:
         return entry.body
 
     async def get_body(
-        self, key: str, load: LoadResponse, event_id: str | None = None
+        self,
+        key: str,
+        load: LoadResponse,
+        event_id: str | None = None,
+        check_miss: Callable[[], None] = lambda: None,
     ) -> EncodedBody:
+        """`check_miss` runs only for the request that starts a load, and raises to refuse it."""
         requested_at = time.monotonic()
         while (entry := self._entries.get(key)) and not self._is_fresh(entry, requested_at):
             if entry.task.done():
                 self._remove_entry(key)
             else:
                 # One query per key at a time, however slow the database is.
-                await asyncio.wait([entry.task])
-        entry = entry or self._add_entry(key, load, event_id)
+                await wait_for_load(entry.task)
+        if entry is None:
+            check_miss()
+            entry = self._add_entry(key, load, event_id)
         self._entries.move_to_end(key)
-        return await asyncio.shield(entry.task)
+        await wait_for_load(entry.task)
+        return entry.task.result()
 
     def _is_fresh(self, entry: Entry, requested_at: float) -> bool:
         is_unchanged = self.is_receiving_changes and (
@@ -106,7 +128,7 @@ class ResponseCache:
         )
 
     def _add_entry(self, key: str, load: LoadResponse, event_id: str | None) -> Entry:
-        task = asyncio.create_task(run_in_threadpool(self._encode_body, load))
+        task = asyncio.create_task(self._load_body(load))
         entry = Entry(task, event_id, time.monotonic(), self._change_count, get_quarter_hour())
         task.add_done_callback(lambda _task: self._finish_entry(key, entry))
         self._entries[key] = entry
@@ -136,6 +158,10 @@ class ResponseCache:
             if not keys:
                 del self._keys_by_event_id[entry.event_id]
 
+    async def _load_body(self, load: LoadResponse) -> EncodedBody:
+        async with self._connection_limiter.reserve_connection():
+            return await run_in_threadpool(self._encode_body, load)
+
     def _encode_body(self, load: LoadResponse) -> EncodedBody:
         with self._services.begin_transaction() as session:
             plain = load(session).model_dump_json().encode()
@@ -152,7 +178,9 @@ async def get_cached_response(
     at once, and changes of other events do not outdate it.
     """
     cache: ResponseCache = request.app.state.response_cache
-    return render_body(request, await cache.get_body(get_cache_key(request), load, event_id))
+    key = get_cache_key(request)
+    body = await cache.get_body(key, load, event_id, lambda: count_cache_miss(request))
+    return render_body(request, body)
 
 
 class CacheFirstRoute(APIRoute):

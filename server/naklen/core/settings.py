@@ -39,6 +39,7 @@ class Settings(BaseSettings):
     operator_token: SecretStr | None = None
     # Per client address. Mobile carriers put many subscribers behind one address.
     request_rate_limit: Annotated[str, AfterValidator(validate_rate)] = "6000/minute"
+    cache_miss_rate_limit: Annotated[str, AfterValidator(validate_rate)] = "1200/minute"
 
     feed_urls: list[HttpUrl] = []
     feed_interval_seconds: float = Field(default=5, gt=0)
