@@ -2,15 +2,15 @@
 
 import hashlib
 import time
-from collections.abc import Callable
-from contextlib import suppress
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
 from tempfile import TemporaryFile
 from typing import IO
 
 import httpx
 import structlog
 from pydantic import HttpUrl, ValidationError
-from redis.exceptions import LockError
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from naklen.core.clock import get_current_time
@@ -22,8 +22,9 @@ logger = structlog.get_logger()
 
 DOWNLOAD_TIMEOUT_SECONDS = 20
 MAX_DOWNLOAD_SECONDS = 30
-LOCK_TIMEOUT_SECONDS = 60
 MAX_DOWNLOAD_BYTES = 64 * 1024 * 1024
+
+ImportFile = Callable[[Session, IO[bytes]], object]
 
 
 def get_source_name(url: HttpUrl) -> str:
@@ -33,7 +34,7 @@ def get_source_name(url: HttpUrl) -> str:
 
 
 def download_file(url: HttpUrl, output_file: IO[bytes]) -> None:
-    # httpx's timeout applies to each read, so a slow response could outlive the lock.
+    # httpx's timeout applies to each read, so a slow response could block later pulls.
     deadline = time.monotonic() + MAX_DOWNLOAD_SECONDS
     with httpx.stream(
         "GET", str(url), timeout=DOWNLOAD_TIMEOUT_SECONDS, follow_redirects=True
@@ -56,15 +57,23 @@ def describe_error(error: Exception) -> str:
     return type(error).__name__ if isinstance(error, httpx.HTTPError) else str(error)[:500]
 
 
-def pull_source(
-    services: Services, url: HttpUrl, import_file: Callable[[Session, IO[bytes]], object]
-) -> None:
+@contextmanager
+def try_source_lock(services: Services, source_name: str) -> Iterator[bool]:
+    """Yield whether the lock was free. PostgreSQL releases a killed worker's lock at once."""
+    lock_key = func.hashtextextended(f"pull:{source_name}", 0)
+    with services.engine.connect() as connection:
+        yield connection.scalars(select(func.pg_try_advisory_xact_lock(lock_key))).one()
+
+
+def pull_source(services: Services, url: HttpUrl, import_file: ImportFile) -> None:
     """Download `url` and pass it to `import_file`, unless a pull of it is still running."""
+    with try_source_lock(services, get_source_name(url)) as is_acquired:
+        if is_acquired:
+            import_source(services, url, import_file)
+
+
+def import_source(services: Services, url: HttpUrl, import_file: ImportFile) -> None:
     name = get_source_name(url)
-    lock_name = f"{services.settings.deployment_name}:pull:{name}"
-    lock = services.redis.lock(lock_name, timeout=LOCK_TIMEOUT_SECONDS)
-    if not lock.acquire(blocking=False):
-        return
     try:
         with TemporaryFile() as file:
             download_file(url, file)
@@ -76,6 +85,3 @@ def pull_source(
         logger.warning("pull_failed", source=name, error=describe_error(error))
         with services.begin_transaction() as session:
             session.merge(SourceStatus(name=name, last_error=describe_error(error)))
-    finally:
-        with suppress(LockError):
-            lock.release()
