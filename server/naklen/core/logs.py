@@ -72,6 +72,7 @@ def configure_logging() -> None:
         )
     )
     logging.basicConfig(handlers=[handler], level=logging.INFO, force=True)
+    logging.captureWarnings(True)
     route_uvicorn_logs()
     # httpx logs each URL, and a feed URL may contain an API key.
     logging.getLogger("httpx").setLevel(logging.WARNING)
