@@ -16,16 +16,16 @@ def list_competitions(
     query = select(Competition.__table__).order_by(Competition.display_order, Competition.id)
     if ids is not None:
         query = query.where(Competition.id.in_(ids))
-    return [CompetitionSummary.model_validate(row) for row in session.execute(query)]
+    return [CompetitionSummary.model_validate(row._asdict()) for row in session.execute(query)]
 
 
 def list_channels(session: Session, ids: Collection[str] | None = None) -> list[ChannelSummary]:
     query = select(Channel.__table__).order_by(Channel.display_order, Channel.id)
     if ids is not None:
         query = query.where(Channel.id.in_(ids))
-    return [ChannelSummary.model_validate(row) for row in session.execute(query)]
+    return [ChannelSummary.model_validate(row._asdict()) for row in session.execute(query)]
 
 
 def list_teams(session: Session, ids: Collection[str]) -> list[TeamSummary]:
     query = select(Team.__table__).where(match_any(Team.id, ids)).order_by(Team.id)
-    return [TeamSummary.model_validate(row) for row in session.execute(query)]
+    return [TeamSummary.model_validate(row._asdict()) for row in session.execute(query)]

@@ -82,4 +82,6 @@ def list_live_events(session: Session) -> LiveEventList:
     query = SELECT_STATES.where(
         Event.status.in_(IN_PLAY_STATUSES), Event.start_at > get_current_time() - MAX_LIVE_DURATION
     ).order_by(Event.sport_id, Event.id)
-    return LiveEventList(events=[EventState.model_validate(row) for row in session.execute(query)])
+    return LiveEventList(
+        events=[EventState.model_validate(row._asdict()) for row in session.execute(query)]
+    )

@@ -59,7 +59,7 @@ def collect_changes(session: Session) -> Changes | None:
     if len(event_ids) > MAX_PUSHED_EVENT_COUNT:
         return Changes(is_bulk=True)
     rows = session.execute(SELECT_STATES.where(match_any(Event.id, event_ids)))
-    events = [EventState.model_validate(row) for row in rows]
+    events = [EventState.model_validate(row._asdict()) for row in rows]
     return Changes(events=events, has_catalog_change=has_catalog_change)
 
 
