@@ -8,7 +8,7 @@ from threading import Event, Thread
 
 import pytest
 
-from benchmarks.alerts import insert_devices, run_worker
+from benchmarks.alerts import create_worker_process, insert_devices
 from naklen.alerts.delivery import BATCH_SIZE
 from tests.alerts.factories import create_live_record
 
@@ -58,10 +58,12 @@ def test_killed_worker_loses_no_push_and_repeats_one_batch_under_the_same_id(
     gateway_url = f"http://127.0.0.1:{gateway.server_port}"
 
     # Leaving the block sends SIGKILL. Without beat, only the enqueued task can start the fan-out.
-    with run_worker(services, gateway_url):
+    with create_worker_process(services, gateway_url):
         ingest(create_live_record(1, 0))
         pushes = receive_pushes(gateway, 2)
-    with run_worker(services, gateway_url, "--beat", f"--schedule={tmp_path / 'schedule'}"):
+    with create_worker_process(
+        services, gateway_url, "--beat", f"--schedule={tmp_path / 'schedule'}"
+    ):
         pushes += receive_pushes(gateway, 2)
 
     assert len({token for token, _ in pushes}) == DEVICE_COUNT
