@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
 import { GlyphButton, ThemedText } from './ui';
 
+const LONG_TITLE_LENGTH = 14;
+
 export function BackButton({ color }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -25,11 +27,9 @@ export function StackHeader({ title, subtitle, children }) {
       <View style={styles.titles}>
         {Boolean(title) && (
           <ThemedText
-            variant="title"
+            variant={title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}
             role="heading"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            minimumFontScale={0.75}
+            numberOfLines={2}
           >
             {title}
           </ThemedText>

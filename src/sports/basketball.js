@@ -19,4 +19,5 @@ export const basketball = defineSport({
   formatClock: formatPeriodClock,
   venueKey: 'arena',
   summarySections: ['scoreTable', 'keyStats'],
+  hasWideRow: true,
 });

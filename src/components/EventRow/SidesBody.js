@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { getSportDefinition } from '../../sports';
 import { describeFight, hasUnscoredWinner, SIDES } from '../../sports/results';
 import { spacing } from '../../theme';
@@ -9,6 +9,9 @@ import { TeamCrest } from '../TeamCrest';
 import { Glyph, ThemedText } from '../ui';
 import { ScoreCell } from './ScoreCell';
 import { ServerMark } from './ServerMark';
+
+const NARROW_SCREEN_WIDTH = 380;
+const LONG_NAME_LENGTH = 13;
 
 /** As on a tennis or MMA scoreboard, an athlete has a flag where the country is known. */
 function SideEmblem({ team }) {
@@ -20,19 +23,22 @@ function SideEmblem({ team }) {
 }
 
 /** A side's crest and name, marked if it serves or has won without outscoring the other. */
-export function SideName({ event, side, team }) {
+export function SideName({ event, side, team, hasEmblem = true }) {
   const { t } = useTranslation();
+  const name = getTeamName(team, t, { isShort: true });
+  const isLong = name.length > LONG_NAME_LENGTH;
   const hasLost = event.winner && event.winner !== side;
   return (
     <View style={styles.side}>
-      <SideEmblem team={team} />
+      {hasEmblem && <SideEmblem team={team} />}
       <View style={styles.markedName}>
         <ThemedText
           color={hasLost ? 'textSubdued' : 'text'}
-          numberOfLines={1}
+          variant={isLong ? 'label' : 'item'}
+          numberOfLines={isLong && name.includes(' ') ? 2 : 1}
           style={styles.name}
         >
-          {getTeamName(team, t, { isShort: true })}
+          {name}
         </ThemedText>
         <ServerMark event={event} side={side} />
         {event.winner === side && hasUnscoredWinner(event) && (
@@ -46,11 +52,21 @@ export function SideName({ event, side, team }) {
 export function SidesBody({ event, teams, isLive }) {
   const { t } = useTranslation();
   const columns = getSportDefinition(event.sportId).listRowColumns(event);
+  // A live tennis score and a channel leave a narrow row room for the name alone.
+  const isCrowded =
+    useWindowDimensions().width < NARROW_SCREEN_WIDTH &&
+    isLive &&
+    columns.length > 2;
   return (
     <>
       {SIDES.map(side => (
         <View key={side} style={styles.line}>
-          <SideName event={event} side={side} team={teams[side]} />
+          <SideName
+            event={event}
+            side={side}
+            team={teams[side]}
+            hasEmblem={!isCrowded}
+          />
           {columns.map(column => (
             <ScoreCell
               key={column.key}

@@ -7,14 +7,11 @@ import Animated, {
 import { AlertBell } from '../../../components/AlertBell';
 import { BackButton } from '../../../components/StackHeader';
 import { TeamCrest } from '../../../components/TeamCrest';
+import { getCompetitionName } from '../../../components/competitionName';
 import { ThemedText } from '../../../components/ui';
 import { spacing } from '../../../theme';
 import { isWatchablePhase } from '../../../utils/eventPhase';
-import {
-  getEventTitle,
-  getLocalName,
-  getRoundName,
-} from '../../../utils/names';
+import { getEventTitle, getRoundName } from '../../../utils/names';
 import { hasSides, isLive } from '../useMatch';
 import { getHeadline } from './headline';
 import { ShareButton } from './ShareButton';
@@ -67,7 +64,7 @@ export function TopBar({ match, collapseRatio }) {
       <View style={styles.center}>
         <Animated.View style={[styles.layer, titleStyle]}>
           <ThemedText variant="heading" role="heading" numberOfLines={1}>
-            {getLocalName(competition, t)}
+            {getCompetitionName(competition, t)}
           </ThemedText>
           {Boolean(round) && (
             <ThemedText variant="detail" numberOfLines={1} style={styles.round}>

@@ -7,12 +7,12 @@ import {
   createStylesHook,
   getContrastRatio,
   getReadableColor,
-  getTeamColors,
   radii,
   spacing,
 } from '../../../theme';
 import { pitchColors } from '../../../theme/pitchColors';
 import { getTeamName } from '../../../utils/names';
+import { getKitColors } from './kitColors';
 import { listPlayerIncidents, PlayerMarks } from './PlayerMarks';
 
 const STRIPE_COUNT = 10;
@@ -21,9 +21,9 @@ const LINE_HEIGHT = 58;
 
 function Player({ player, match }) {
   const styles = useStyles();
-  const [backgroundColor, trimColor] = getTeamColors(
-    match.teams[player.teamSide],
-  );
+  const [backgroundColor, trimColor] = getKitColors(match.teams)[
+    player.teamSide
+  ];
   const color =
     getContrastRatio(trimColor, backgroundColor) >= 4.5
       ? trimColor

@@ -26,6 +26,7 @@ function FormResult({ eventId, teamId }) {
     away: useTeam(event.awayTeamId),
   };
   const opponent = event.homeTeamId === teamId ? teams.away : teams.home;
+  const hasScore = event.homeScore !== null;
   const outcome = getOutcome(event, teamId);
   return (
     <Touchable
@@ -44,18 +45,18 @@ function FormResult({ eventId, teamId }) {
             {t(`outcomes.${outcome}.letter`)}
           </ThemedText>
         </View>
-        {opponent && <TeamCrest team={opponent} />}
+        {opponent && hasScore && <TeamCrest team={opponent} />}
       </View>
-      {event.homeScore !== null && (
-        <ThemedText variant="detail" color="textSubdued">
-          {formatScore(getScore(event))}
-        </ThemedText>
-      )}
+      <ThemedText variant="detail" color="textSubdued" numberOfLines={1}>
+        {hasScore
+          ? formatScore(getScore(event))
+          : opponent?.name.split(' ').at(-1)}
+      </ThemedText>
     </Touchable>
   );
 }
 
-/** Each side's last results with the opponent's crest, newest first. */
+/** Each side's last results with the opponent's crest or surname, newest first. */
 export function RecentForm({ match }) {
   const { t } = useTranslation('match');
   const styles = useStyles();
