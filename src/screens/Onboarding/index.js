@@ -8,6 +8,7 @@ import { Wordmark } from '../../components/Wordmark';
 import { useTabBarOffset } from '../../navigation/useBottomClearance';
 import { permissionRequested } from '../../store/alerts/slice';
 import { onboardingCompleted } from '../../store/onboarding/slice';
+import { toastDismissed } from '../../store/toast/slice';
 import { createStylesHook, GUTTER, radii, spacing } from '../../theme';
 import { useBackButton } from '../../utils/useBackButton';
 import { AlertsStep } from './AlertsStep';
@@ -26,6 +27,11 @@ export function OnboardingScreen() {
   const isLastStep = stepIndex === STEPS.length - 1;
 
   const goBack = () => setStepIndex(stepIndex - 1);
+  const goForward = () => {
+    // The toast would cover the next step's buttons.
+    dispatch(toastDismissed());
+    setStepIndex(stepIndex + 1);
+  };
   const complete = () => dispatch(onboardingCompleted());
   const allowAlerts = () => {
     dispatch(permissionRequested());
@@ -86,10 +92,7 @@ export function OnboardingScreen() {
             />
           </>
         ) : (
-          <ActionButton
-            title={t('continue')}
-            onPress={() => setStepIndex(stepIndex + 1)}
-          />
+          <ActionButton title={t('continue')} onPress={goForward} />
         )}
       </View>
     </Screen>
