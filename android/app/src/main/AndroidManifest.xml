@@ -19,7 +19,6 @@
         android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
         android:launchMode="singleTask"
         android:screenOrientation="portrait"
-        android:theme="@style/LaunchTheme"
         android:windowSoftInputMode="adjustResize"
         android:exported="true">
         <intent-filter>

@@ -1,12 +1,11 @@
 <resources>
-    <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
+    <style name="BaseTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
-        <item name="android:windowBackground">@color/background</item>
+        <!-- The launch screen stays until the first screen covers it, so no frame is blank. -->
+        <item name="android:windowBackground">@drawable/launch_screen</item>
+        <item name="android:statusBarColor">@android:color/black</item>
         <item name="colorAccent">@color/accent</item>
     </style>
 
-    <style name="LaunchTheme" parent="AppTheme">
-        <item name="android:windowBackground">@drawable/launch_screen</item>
-        <item name="android:statusBarColor">@android:color/black</item>
-    </style>
+    <style name="AppTheme" parent="BaseTheme" />
 </resources>
