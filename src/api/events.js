@@ -1,15 +1,18 @@
 import { getDeviceTimeZone } from '../utils/dates';
-import { createQuery } from './query';
+import { createQuery, EVENT_LISTS } from './query';
 
 /** @typedef {import('./schema').components['schemas']['EventSummary']} Event */
 
 /** Answers with {@link import('./schema').components['schemas']['DayEventList']}. */
 export const createDayEventsQuery = date =>
-  createQuery('/events', { date, timeZone: getDeviceTimeZone() });
+  createQuery('/events', EVENT_LISTS, { date, timeZone: getDeviceTimeZone() });
 
 /** Answers with {@link import('./schema').components['schemas']['EventList']}. */
 export const createDayBroadcastsQuery = date =>
-  createQuery('/broadcasts', { date, timeZone: getDeviceTimeZone() });
+  createQuery('/broadcasts', EVENT_LISTS, {
+    date,
+    timeZone: getDeviceTimeZone(),
+  });
 
 /** @returns {Promise<import('./schema').components['schemas']['EventState'][]>} */
 export async function fetchLiveEvents(api) {

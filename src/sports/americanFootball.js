@@ -1,7 +1,7 @@
 import { formatPeriodClock } from './clocks';
-import { defineSport } from './definition';
+import { createSportDefinition } from './definition';
 
-export const americanFootball = defineSport({
+export const americanFootball = createSportDefinition({
   id: 'american_football',
   icon: 'football',
   usualDurationMinutes: 200,

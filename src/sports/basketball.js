@@ -1,7 +1,7 @@
 import { formatPeriodClock } from './clocks';
-import { defineSport } from './definition';
+import { createSportDefinition } from './definition';
 
-export const basketball = defineSport({
+export const basketball = createSportDefinition({
   id: 'basketball',
   icon: 'basketball',
   usualDurationMinutes: 120,

@@ -23,7 +23,7 @@ import { listTotalColumn, listPeriodColumns } from './scoreColumns';
  * @property {boolean} hasPitch Whether lineups with a formation are drawn on a football pitch.
  * @property {boolean} hasAggregate Whether a two-legged tie is decided by the sum of its scores.
  */
-const DEFAULTS = {
+const DEFAULT_FIELDS = {
   formatClock: formatMinuteClock,
   listRowColumns: listTotalColumn,
   listTableColumns: listPeriodColumns,
@@ -36,4 +36,7 @@ const DEFAULTS = {
 };
 
 /** @returns {SportDefinition} */
-export const defineSport = fields => ({ ...DEFAULTS, ...fields });
+export const createSportDefinition = fields => ({
+  ...DEFAULT_FIELDS,
+  ...fields,
+});

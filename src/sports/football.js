@@ -1,6 +1,6 @@
-import { defineSport } from './definition';
+import { createSportDefinition } from './definition';
 
-export const football = defineSport({
+export const football = createSportDefinition({
   id: 'football',
   icon: 'soccer',
   usualDurationMinutes: 120,

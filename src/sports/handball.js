@@ -1,6 +1,6 @@
-import { defineSport } from './definition';
+import { createSportDefinition } from './definition';
 
-export const handball = defineSport({
+export const handball = createSportDefinition({
   id: 'handball',
   icon: 'handball',
   usualDurationMinutes: 100,

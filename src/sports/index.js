@@ -6,6 +6,7 @@ import { handball } from './handball';
 import { mma } from './mma';
 import { motorsport } from './motorsport';
 import { tennis } from './tennis';
+import { unknownSport } from './unknownSport';
 import { volleyball } from './volleyball';
 
 export const SPORTS = [
@@ -21,6 +22,8 @@ export const SPORTS = [
 
 const sportsById = keyBy(SPORTS, 'id');
 
-export const getSportDefinition = sportId => sportsById[sportId];
+export const getSportDefinition = sportId =>
+  sportsById[sportId] ?? unknownSport;
 
-export const getSportName = (sportId, t) => t(`sports:names.${sportId}`);
+export const getSportName = (sportId, t) =>
+  t(`sports:names.${getSportDefinition(sportId).id}`);

@@ -1,7 +1,7 @@
 import { formatPeriodClock } from './clocks';
-import { defineSport } from './definition';
+import { createSportDefinition } from './definition';
 
-export const mma = defineSport({
+export const mma = createSportDefinition({
   id: 'mma',
   icon: 'karate',
   usualDurationMinutes: 60,

@@ -1,7 +1,7 @@
 import { formatLapClock } from './clocks';
-import { defineSport } from './definition';
+import { createSportDefinition } from './definition';
 
-export const motorsport = defineSport({
+export const motorsport = createSportDefinition({
   id: 'motorsport',
   icon: 'flag-checkered',
   usualDurationMinutes: 90,

@@ -1,5 +1,5 @@
 import { formatPeriodClock } from './clocks';
-import { defineSport } from './definition';
+import { createSportDefinition } from './definition';
 import {
   listPeriodColumns,
   listPlayedColumns,
@@ -39,7 +39,7 @@ const listTableColumns = (event, periods, t) => [
   })),
 ];
 
-export const tennis = defineSport({
+export const tennis = createSportDefinition({
   id: 'tennis',
   icon: 'tennis',
   usualDurationMinutes: 150,

@@ -1,8 +1,8 @@
 import { formatPeriodClock } from './clocks';
-import { defineSport } from './definition';
+import { createSportDefinition } from './definition';
 import { listSetColumns } from './scoreColumns';
 
-export const volleyball = defineSport({
+export const volleyball = createSportDefinition({
   id: 'volleyball',
   icon: 'volleyball',
   usualDurationMinutes: 120,

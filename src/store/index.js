@@ -5,6 +5,7 @@ import { accountDomain } from './account';
 import { alertsDomain } from './alerts';
 import { deviceDomain } from './device';
 import { appStarted } from './device/slice';
+import { runWithRestarts } from './effects';
 import { entitiesDomain } from './entities';
 import { liveDomain } from './live';
 import { onboardingDomain } from './onboarding';
@@ -32,21 +33,12 @@ const DOMAINS = [
   alertsDomain,
 ];
 
-/** Keeps one domain's unexpected error from cancelling the other domains' sagas. */
-function* runIsolated(saga, ...args) {
-  try {
-    yield call(saga, ...args);
-  } catch (error) {
-    console.error(`Saga ${saga.name} stopped`, error);
-  }
-}
-
 function* runRootSaga() {
   const entries = DOMAINS.flatMap(domain => domain.persistence ?? []);
   const writableEntries = yield call(restoreState, entries);
-  yield fork(runIsolated, saveStateChanges, writableEntries);
+  yield fork(saveStateChanges, writableEntries);
   for (const saga of DOMAINS.flatMap(domain => domain.sagas ?? [])) {
-    yield fork(runIsolated, saga);
+    yield fork(runWithRestarts, saga);
   }
   yield put(appStarted());
 }

@@ -3,6 +3,7 @@ import { MINUTE_MS } from './dates';
 
 /** How long each status may last without an update. A half-time break has none for a while. */
 const STALE_AFTER_MS = { live: 15 * MINUTE_MS, halftime: 45 * MINUTE_MS };
+const SETTLED_STATUSES = ['finished', 'postponed', 'cancelled'];
 const UNKNOWN_TIME_GRACE_MS = 24 * 60 * MINUTE_MS;
 
 export const isInPlay = event => event.status in STALE_AFTER_MS;
@@ -28,7 +29,10 @@ export function getEventPhase(event, now) {
     return isStale ? 'stale' : event.status;
   }
   if (event.status !== 'scheduled') {
-    return event.status;
+    // A status that a newer server has added must not read as a result.
+    return SETTLED_STATUSES.includes(event.status)
+      ? event.status
+      : 'awaitingResult';
   }
   const elapsedMs = now - Date.parse(event.startAt);
   if (!event.isStartTimeConfirmed) {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { COMPETITIONS_QUERY } from '../../api/catalog';
-import { createSuggestedTeamsQuery } from '../../api/suggestions';
+import { createSuggestedTeamsQuery } from '../../api/search';
 import { CompetitionLogo } from '../../components/CompetitionLogo';
 import { FavoriteStar } from '../../components/FavoriteStar';
 import { QueryFallback } from '../../components/QueryFallback';

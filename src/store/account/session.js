@@ -9,7 +9,7 @@ import {
   sessionRestored,
 } from './slice';
 
-const TOKEN_KEY = 'sessionToken';
+const KEYCHAIN_ENTRY_NAME = 'sessionToken';
 
 /** Uses `token` for later requests and launches; null removes it. */
 export function* saveSessionToken(token) {
@@ -17,8 +17,8 @@ export function* saveSessionToken(token) {
   setSessionToken(yield getContext('api'), token);
   try {
     yield token
-      ? call([keychain, 'setItem'], TOKEN_KEY, token)
-      : call([keychain, 'removeItem'], TOKEN_KEY);
+      ? call([keychain, 'setItem'], KEYCHAIN_ENTRY_NAME, token)
+      : call([keychain, 'removeItem'], KEYCHAIN_ENTRY_NAME);
   } catch {
     yield put(toastShown({ messageKey: 'common:storageFailed' }));
   }
@@ -27,7 +27,7 @@ export function* saveSessionToken(token) {
 function* readSessionToken() {
   const keychain = yield getContext('keychain');
   try {
-    return yield call([keychain, 'getItem'], TOKEN_KEY);
+    return yield call([keychain, 'getItem'], KEYCHAIN_ENTRY_NAME);
   } catch {
     return null;
   }

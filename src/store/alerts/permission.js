@@ -6,7 +6,7 @@ import {
   take,
   takeLeading,
 } from 'redux-saga/effects';
-import { foregroundChanged } from '../device/slice';
+import { isReturnToForeground } from '../device/slice';
 import { toastShown } from '../toast/slice';
 import {
   permissionCheckRequested,
@@ -14,9 +14,6 @@ import {
   systemSettingsRequested,
   systemStateRead,
 } from './slice';
-
-const isReturnToForeground = action =>
-  foregroundChanged.match(action) && action.payload;
 
 function* readSystemState(shouldRequest) {
   const push = yield getContext('push');

@@ -8,12 +8,9 @@ import { callAuthorized } from '../account/session';
 import { selectIsSessionRestored, selectSessionUserId } from '../account/slice';
 import { selectIsOnline } from '../device/slice';
 import { waitForState } from '../effects';
+import { KEEP_EQUAL_RESULT } from '../memoization';
 import { ALERT_TYPES } from './precedence';
-import {
-  KEEP_EQUAL_RESULT,
-  selectAlertRules,
-  selectLanguage,
-} from './selectors';
+import { selectAlertRules, selectLanguage } from './selectors';
 import {
   registrationFailed,
   registrationRemoved,

@@ -12,12 +12,9 @@ import {
   selectEvents,
   selectTeams,
 } from '../entities/selectors';
+import { KEEP_EQUAL_RESULT } from '../memoization';
 import { createEventTarget, resolveAlert } from './precedence';
-import {
-  KEEP_EQUAL_RESULT,
-  selectAlertRules,
-  selectTranslator,
-} from './selectors';
+import { selectAlertRules, selectTranslator } from './selectors';
 import { selectMissingEventIds } from './slice';
 
 export const REMINDER_CHANNEL_ID = 'reminder';

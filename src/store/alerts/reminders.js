@@ -10,8 +10,9 @@ import { MINUTE_MS } from '../../utils/dates';
 import { selectIsForeground, selectIsOnline } from '../device/slice';
 import { waitForState } from '../effects';
 import { cachedEntitiesRead, entitiesReceived } from '../entities/slice';
+import { KEEP_EQUAL_RESULT } from '../memoization';
 import { selectReminderEntities, selectReminders } from './reminderPlan';
-import { KEEP_EQUAL_RESULT, selectAlertRules } from './selectors';
+import { selectAlertRules } from './selectors';
 import {
   missingEventsFound,
   selectIsPermitted,

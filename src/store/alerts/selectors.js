@@ -1,14 +1,7 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import isEqual from 'lodash/isEqual';
+import { createSelector } from '@reduxjs/toolkit';
 import omitBy from 'lodash/omitBy';
 import { createI18n, resolveLanguage } from '../../i18n';
 import { selectFavoriteIds, selectSettings } from '../records/selectors';
-
-/** `createSelector` options that keep a result's identity for as long as it is deeply equal. */
-export const KEEP_EQUAL_RESULT = {
-  memoize: lruMemoize,
-  memoizeOptions: { resultEqualityCheck: isEqual },
-};
 
 /** @returns {import('./precedence').AlertRules} */
 export const selectAlertRules = createSelector(

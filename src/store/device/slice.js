@@ -41,6 +41,8 @@ export const {
   connectivityChanged,
   clockTicked,
 } = deviceSlice.actions;
+export const isReturnToForeground = action =>
+  foregroundChanged.match(action) && action.payload;
 export const {
   selectIsStarted,
   selectIsForeground,

@@ -2,13 +2,19 @@ import { createSlice, original } from '@reduxjs/toolkit';
 import isEqual from 'lodash/isEqual';
 import { stateRestored } from '../persistence/actions';
 
-export const CATALOG_TYPES = ['teams', 'competitions', 'channels'];
+const CATALOG_TYPES = ['teams', 'competitions', 'channels'];
 
 /** Leaves an equal entity untouched, so that the components showing it do not render again. */
 function storeEntity(draft, stored, type, entity) {
   if (!isEqual(stored[type][entity.id], entity)) {
     draft[type][entity.id] = entity;
   }
+}
+
+function applyEventState(event, eventState) {
+  return eventState?.revision > event.revision
+    ? { ...event, ...eventState }
+    : event;
 }
 
 /** A cached copy fills gaps and raises revisions, but never replaces equally recent data. */
@@ -21,8 +27,11 @@ function mergeEntities(draft, entities, isCached) {
       }
     }
   }
-  for (const event of entities.events ?? []) {
-    const storedRevision = stored.events[event.id]?.revision ?? 0;
+  for (const listedEvent of entities.events ?? []) {
+    const { id } = listedEvent;
+    const event = applyEventState(listedEvent, stored.pendingEventStates[id]);
+    delete draft.pendingEventStates[id];
+    const storedRevision = stored.events[id]?.revision ?? 0;
     if (
       event.revision > storedRevision ||
       (event.revision === storedRevision && !isCached)
@@ -34,7 +43,14 @@ function mergeEntities(draft, entities, isCached) {
 
 export const entitiesSlice = createSlice({
   name: 'entities',
-  initialState: { events: {}, teams: {}, competitions: {}, channels: {} },
+  initialState: {
+    events: {},
+    teams: {},
+    competitions: {},
+    channels: {},
+    // By id, the latest state of each event that no list has delivered yet. A list can be stale.
+    pendingEventStates: {},
+  },
   reducers: {
     /** The payload has any of the arrays `events`, `teams`, `competitions` and `channels`. */
     entitiesReceived(state, action) {
@@ -43,13 +59,14 @@ export const entitiesSlice = createSlice({
     cachedEntitiesRead(state, action) {
       mergeEntities(state, action.payload, true);
     },
-    /** Applies `EventState` objects to known events. The higher revision wins. */
+    /** Applies `EventState` objects. The higher revision wins. */
     eventStatesReceived(state, action) {
       for (const eventState of action.payload) {
-        const event = state.events[eventState.id];
-        if (event && eventState.revision > event.revision) {
-          Object.assign(event, eventState);
-        }
+        const { id } = eventState;
+        const target = state.events[id]
+          ? state.events
+          : state.pendingEventStates;
+        target[id] = applyEventState(target[id] ?? eventState, eventState);
       }
     },
   },

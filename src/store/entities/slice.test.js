@@ -33,3 +33,17 @@ test('an unchanged response leaves the state identical', () => {
     storedState,
   );
 });
+
+test.each([
+  ['a stale list keeps the live state', 5, 3],
+  ['a newer list replaces the live state', 7, 2],
+])('%s that arrived before it', (_outcome, revision, expectedScore) => {
+  const earlyState = reducer(
+    undefined,
+    eventStatesReceived([{ id: 'derby', revision: 6, homeScore: 3 }]),
+  );
+
+  const state = reducer(earlyState, entitiesReceived(createList({ revision })));
+
+  expect(state.events.derby.homeScore).toBe(expectedScore);
+});

@@ -1,5 +1,5 @@
 import { all, call, getContext, put, select } from 'redux-saga/effects';
-import { waitForState } from '../effects';
+import { runWithRestarts, waitForState } from '../effects';
 import { toastShown } from '../toast/slice';
 import { stateRestored } from './actions';
 
@@ -70,5 +70,7 @@ function* saveEntryChanges(entry) {
 }
 
 export function* saveStateChanges(entries) {
-  yield all(entries.map(entry => call(saveEntryChanges, entry)));
+  yield all(
+    entries.map(entry => call(runWithRestarts, saveEntryChanges, entry)),
+  );
 }

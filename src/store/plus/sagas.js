@@ -10,7 +10,7 @@ import {
 import { putEntitlement } from '../../api/account';
 import { callAuthorized, runDuringSessions } from '../account/session';
 import { profileReceived, selectUser } from '../account/slice';
-import { foregroundChanged } from '../device/slice';
+import { isReturnToForeground } from '../device/slice';
 import { syncSucceeded } from '../sync/slice';
 import { getEntitlementUpdate, isEntitlementActive } from './entitlements';
 import {
@@ -87,7 +87,7 @@ export function* runBilling() {
   );
   while (true) {
     yield call(checkEntitlement);
-    yield take(action => foregroundChanged.match(action) && action.payload);
+    yield take(isReturnToForeground);
   }
 }
 

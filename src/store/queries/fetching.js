@@ -51,7 +51,7 @@ function* requestWithRetries({ path, params }) {
 export function* fetchQuery(query) {
   try {
     const response = yield call(requestWithRetries, query);
-    const { entities, data } = normalizeResponse(response);
+    const { entities, data } = normalizeResponse(response, query.requiredLists);
     yield put(entitiesReceived(entities));
     yield put(
       querySucceeded({ key: query.key, data, response, fetchedAt: Date.now() }),
@@ -61,11 +61,12 @@ export function* fetchQuery(query) {
   }
 }
 
-export function* readCachedQuery(key) {
+export function* readCachedQuery({ key, requiredLists }) {
   const cached = yield call(
     readCachedResponse,
     yield getContext('cacheStorage'),
     key,
+    requiredLists,
   );
   if (cached) {
     yield put(cachedEntitiesRead(cached.entities));

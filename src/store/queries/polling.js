@@ -12,7 +12,7 @@ import {
 import { fetchLiveEvents } from '../../api/events';
 import { isInPlay } from '../../utils/eventPhase';
 import { selectIsForeground, selectIsOnline } from '../device/slice';
-import { waitForState } from '../effects';
+import { runWithRestarts, waitForState } from '../effects';
 import { selectEvents } from '../entities/selectors';
 import { eventStatesReceived } from '../entities/slice';
 import { fetchQuery, readCachedQuery } from './fetching';
@@ -65,7 +65,7 @@ function* runPollingCycle(query) {
 function* pollQuery(query) {
   const { key } = query;
   if (!(yield select(selectQueryState, key)).data) {
-    yield fork(readCachedQuery, key);
+    yield fork(readCachedQuery, query);
   }
   const isRefetchAction = action =>
     (refreshRequested.match(action) || queriesInvalidated.match(action)) &&
@@ -93,7 +93,7 @@ export function* pollVisibleQueries() {
     const query = action.payload;
     const poller = pollers.get(query.key) ?? {
       viewerCount: 0,
-      task: yield fork(pollQuery, query),
+      task: yield fork(runWithRestarts, pollQuery, query),
     };
     poller.viewerCount += queryShown.match(action) ? 1 : -1;
     pollers.set(query.key, poller);

@@ -122,3 +122,12 @@ test('a failed refetch keeps the rows already shown', async () => {
     data: { eventIds: ['derby'] },
   });
 });
+
+test('a 200 reply that is an HTML page fails the query', async () => {
+  const { store } = await showDay({ 'GET /events': '<html></html>' });
+
+  expect(selectQueryState(store.getState(), QUERY.key)).toMatchObject({
+    data: null,
+    hasFailed: true,
+  });
+});

@@ -15,19 +15,19 @@ async function readIndex(storage) {
     return JSON.parse(text ?? '[]').filter(item => item.length > 0);
   } catch {
     // Entries that no index lists would never be evicted.
-    await storage.clear();
+    await clearResponseCache(storage);
     return [];
   }
 }
 
-/** Returns `{ entities, data, fetchedAt }`, or null for a missing or corrupt entry. */
-export async function readCachedResponse(storage, key) {
+/** Returns `{ entities, data, fetchedAt }`, or null for a missing, corrupt or misshapen entry. */
+export async function readCachedResponse(storage, key, requiredLists) {
   try {
     const { version, response, fetchedAt } = JSON.parse(
       await storage.getItem(key),
     );
     return version === CACHE_VERSION
-      ? { ...normalizeResponse(response), fetchedAt }
+      ? { ...normalizeResponse(response, requiredLists), fetchedAt }
       : null;
   } catch {
     return null;
@@ -41,6 +41,9 @@ export async function readAllCachedResponses(storage) {
   );
   return entries.filter(Boolean);
 }
+
+/** Never rejects: storage that cannot be cleared cannot be read either. */
+export const clearResponseCache = storage => storage.clear().catch(() => {});
 
 /** Stores a response and evicts the least recently written ones. Calls must not overlap. */
 export async function writeCachedResponse(

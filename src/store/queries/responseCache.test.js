@@ -1,3 +1,5 @@
+import { EVENT_LISTS } from '../../api/query';
+import { createEventList } from '../../testing/fixtures';
 import { createTestServices } from '../../testing/services';
 import { readCachedResponse, writeCachedResponse } from './responseCache';
 
@@ -34,4 +36,18 @@ test('a corrupt entry is a cache miss', async () => {
   await storage.setItem('entry-0', '{"version":1,"resp');
 
   expect(await readCachedResponse(storage, 'entry-0')).toBeNull();
+});
+
+test.each([
+  ['an HTML page', '<html></html>'],
+  ['a response without its lists', { nextDates: {} }],
+  [
+    'an event without its fields',
+    { ...createEventList([]), events: [{ id: 'derby' }] },
+  ],
+  ['a null team', { ...createEventList([]), teams: [null] }],
+])('an entry that holds %s is a cache miss', async (_content, response) => {
+  const storage = await writeEntries(1, response);
+
+  expect(await readCachedResponse(storage, 'entry-0', EVENT_LISTS)).toBeNull();
 });

@@ -8,7 +8,7 @@ export const selectIsDemo = state =>
 
 /** Asks once per launch whether the server has demo data; after a failure, once it answers again. */
 export function* loadServerInfo() {
-  yield call(readCachedQuery, HEALTH_QUERY.key);
+  yield call(readCachedQuery, HEALTH_QUERY);
   yield call(fetchQuery, HEALTH_QUERY);
   while ((yield select(selectQueryState, HEALTH_QUERY.key)).hasFailed) {
     yield take(querySucceeded.match);

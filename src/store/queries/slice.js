@@ -7,7 +7,7 @@ export const queryHidden = createAction('queries/queryHidden');
 /** Refetches the visible query whose key is the payload, or all of them, with no indicator. */
 export const queriesInvalidated = createAction('queries/queriesInvalidated');
 
-export const EMPTY_QUERY_STATE = {
+const EMPTY_QUERY_STATE = {
   data: null,
   fetchedAt: null,
   hasFailed: false,

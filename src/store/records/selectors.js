@@ -1,8 +1,8 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import isEqual from 'lodash/isEqual';
+import { createSelector } from '@reduxjs/toolkit';
 import sortBy from 'lodash/sortBy';
 import { SPORTS } from '../../sports';
 import { selectCompetitions, selectTeams } from '../entities/selectors';
+import { KEEP_EQUAL_RESULT } from '../memoization';
 import { getFavoriteKey } from './favorites';
 
 export const selectSettings = state => state.settings;
@@ -37,7 +37,7 @@ export const selectFavoriteTargets = createSelector(
       .map(id => competitions[id])
       .filter(Boolean),
   }),
-  { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: isEqual } },
+  KEEP_EQUAL_RESULT,
 );
 
 /** Every sport's definition, those chosen in onboarding first. */

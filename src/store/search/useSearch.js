@@ -10,7 +10,7 @@ import { localSearchStarted } from './slice';
 
 const DEBOUNCE_MS = 250;
 const MIN_TEXT_LENGTH = 2;
-export const MAX_TEXT_LENGTH = 100;
+const MAX_TEXT_LENGTH = 100;
 const NO_RESULTS = { teams: [], competitions: [] };
 
 function useDebouncedValue(value) {
