@@ -33,6 +33,15 @@ const RAW_COLOR_RULE = {
   selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
   message: 'Take colours from the palette.',
 };
+// Node and Chromium have these, so neither Jest nor the preview would notice.
+const APIS_MISSING_FROM_HERMES = [
+  'DisplayNames',
+  'DurationFormat',
+  'ListFormat',
+  'Locale',
+  'RelativeTimeFormat',
+  'Segmenter',
+].map(property => ({ object: 'Intl', property, message: 'Hermes lacks it.' }));
 const TEST_FILES = ['**/*.test.js', 'src/testing/**'];
 
 const restrictImports = (paths, patterns) => ({
@@ -57,6 +66,7 @@ module.exports = [
     rules: {
       ...restrictImports([WHOLE_LODASH, ...ADAPTER_ONLY_PACKAGES], [STAND_INS]),
       'no-restricted-syntax': ['error', ...TEXT_RULES, RAW_COLOR_RULE],
+      'no-restricted-properties': ['error', ...APIS_MISSING_FROM_HERMES],
     },
   },
   {

@@ -23,7 +23,9 @@ const createProject = (platform, testMatch) => ({
     '@shopify/flash-list/jestSetup',
   ],
   setupFilesAfterEnv: ['<rootDir>/src/testing/setup.js'],
+  // The copies that Metro bundles. In the CommonJS builds, worklets capture whole modules.
   moduleNameMapper: {
+    '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
     '^react-native-gesture-handler/ReanimatedSwipeable$':
       '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
@@ -40,7 +42,11 @@ process.env.TZ = 'Europe/Istanbul';
 module.exports = {
   testTimeout: 120_000,
   projects: [
-    createProject('ios', ['**/*.test.js']),
-    createProject('android', ['**/src/screens/**/*.test.js']),
+    createProject('ios', ['**/*.test.js', '!**/*.android.test.js']),
+    createProject('android', [
+      '**/*.android.test.js',
+      '**/src/App.test.js',
+      '**/src/{components,screens,services}/**/*.test.js',
+    ]),
   ],
 };

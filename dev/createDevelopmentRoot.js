@@ -8,23 +8,23 @@ import { createFakePush } from './fakePush';
 
 /**
  * Returns the root component of the phone's debug build and of the preview.
- * `nativePush` is the real push service; only the phone has one.
+ * `platformServices` are those of `createNativeServices`; the preview's have no `push`.
  */
 export function createDevelopmentRoot({
   apiUrl,
-  keychain,
-  nativePush,
-  DatePicker,
+  platformServices,
   subscribeToMenuRequests,
 }) {
   const commonServices = createCommonServices(apiUrl);
   const services = {
     ...commonServices,
+    ...platformServices,
     billing: createFakeBilling(commonServices),
     identity: createFakeIdentity(commonServices),
-    push: createFakePush({ ...commonServices, nativePush }),
-    keychain,
-    DatePicker,
+    push: createFakePush({
+      ...commonServices,
+      nativePush: platformServices.push,
+    }),
   };
 
   return function DevelopmentRoot() {

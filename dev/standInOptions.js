@@ -1,4 +1,4 @@
-const STORAGE_KEY = 'development.options';
+const OPTIONS_KEY = 'development.options';
 
 const SLOW_REPLY_MS = 5000;
 
@@ -14,12 +14,12 @@ export const DEFAULT_OPTIONS = {
 export async function readStandInOptions(storage) {
   return {
     ...DEFAULT_OPTIONS,
-    ...JSON.parse(await storage.getItem(STORAGE_KEY)),
+    ...JSON.parse(await storage.getItem(OPTIONS_KEY)),
   };
 }
 
 export const saveStandInOptions = (storage, options) =>
-  storage.setItem(STORAGE_KEY, JSON.stringify(options));
+  storage.setItem(OPTIONS_KEY, JSON.stringify(options));
 
 export const waitForSlowReply = () =>
   new Promise(resolve => setTimeout(resolve, SLOW_REPLY_MS));

@@ -12,8 +12,11 @@ function subscribeToMenuRequests(listener) {
 
 const Root = createDevelopmentRoot({
   apiUrl: `${window.location.origin}/api`,
-  keychain: createFakeKeychain(),
-  DatePicker: BrowserDatePicker,
+  platformServices: {
+    keychain: createFakeKeychain(),
+    systemUi: { setColorScheme() {}, moveScreenReaderFocus() {} },
+    DatePicker: BrowserDatePicker,
+  },
   subscribeToMenuRequests,
 });
 

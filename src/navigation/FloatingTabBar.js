@@ -9,7 +9,7 @@ import {
   spacing,
   TAB_BAR_HEIGHT,
 } from '../theme';
-import { PUSHED_SCREENS, TABS } from './routes';
+import { PUSHED_SCREENS, TAB_SCREENS } from './routes';
 import { useTabBarOffset } from './useBottomClearance';
 
 export function FloatingTabBar({ state, navigation }) {
@@ -37,7 +37,7 @@ export function FloatingTabBar({ state, navigation }) {
     <View role="tablist" style={[styles.bar, { bottom }]}>
       {state.routes.map((route, index) => {
         const isActive = index === state.index;
-        const { icon, activeIcon } = TABS[route.name];
+        const { icon, activeIcon } = TAB_SCREENS[route.name];
         const color = isActive ? 'accent' : 'textSubdued';
         const title = t(`tabs.${route.name}`);
         return (

@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import { OnboardingScreen } from '../screens/Onboarding';
 import { selectIsOnboardingCompleted } from '../store/onboarding/slice';
 import { FloatingTabBar } from './FloatingTabBar';
-import { PUSHED_SCREENS, TABS } from './routes';
+import { PUSHED_SCREENS, TAB_SCREENS } from './routes';
 
 const Tabs = createBottomTabNavigator();
 const Stack = createStackNavigator();
@@ -22,7 +22,7 @@ function TabStack({ route }) {
     <Stack.Navigator screenOptions={screenOptions}>
       <Stack.Screen
         name={`${route.name}Root`}
-        component={TABS[route.name].screen}
+        component={TAB_SCREENS[route.name].screen}
       />
       {Object.entries(PUSHED_SCREENS).map(([name, { screen }]) => (
         <Stack.Screen key={name} name={name} component={screen} />
@@ -40,7 +40,7 @@ export function RootNavigator() {
       tabBar={renderTabBar}
       screenOptions={{ headerShown: false }}
     >
-      {Object.keys(TABS).map(name => (
+      {Object.keys(TAB_SCREENS).map(name => (
         <Tabs.Screen key={name} name={name} component={TabStack} />
       ))}
     </Tabs.Navigator>

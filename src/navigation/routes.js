@@ -11,7 +11,7 @@ import { SignInScreen } from '../screens/SignIn';
 import { TeamScreen } from '../screens/Team';
 import { TvGuideScreen } from '../screens/TvGuide';
 
-export const TABS = {
+export const TAB_SCREENS = {
   Matches: {
     screen: MatchesScreen,
     icon: 'scoreboard-outline',

@@ -6,6 +6,7 @@ import notifee, {
   EventType,
   TriggerType,
 } from '@notifee/react-native';
+import once from 'lodash/once';
 import { Linking, Platform } from 'react-native';
 
 /**
@@ -52,6 +53,11 @@ function createTapSubscription() {
     }
   }
 
+  // Android can report the launching notification again when the store restarts.
+  const reportLaunchTap = once(async () =>
+    reportTap((await notifee.getInitialNotification())?.notification),
+  );
+
   notifee.onBackgroundEvent(handleEvent);
   notifee.onForegroundEvent(handleEvent);
 
@@ -61,9 +67,7 @@ function createTapSubscription() {
       listener(pendingEventId);
       pendingEventId = null;
     }
-    notifee
-      .getInitialNotification()
-      .then(initial => reportTap(initial?.notification));
+    reportLaunchTap();
     return () => {
       listener = null;
     };

@@ -7,7 +7,7 @@ export const PLUS_ENTITLEMENT = {
   plusExpiresAt: '2027-02-16T17:00:00Z',
 };
 
-export const createUser = fields =>
+const createUser = fields =>
   validateFixture('UserProfile', {
     id: 'user-1',
     provider: 'apple',

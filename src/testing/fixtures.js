@@ -44,7 +44,7 @@ export const createCompetition = (id, name, fields) =>
     ...fields,
   });
 
-export const createChannel = (id, name, fields) =>
+const createChannel = (id, name, fields) =>
   validateFixture('ChannelSummary', {
     id,
     name,

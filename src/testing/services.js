@@ -81,6 +81,7 @@ export function createTestServices({
     identity: createFakeIdentity(commonServices),
     push: createFakePush(commonServices),
     keychain: createFakeKeychain(),
+    systemUi: { setColorScheme: jest.fn(), moveScreenReaderFocus: jest.fn() },
     DatePicker: () => null,
     routes,
     requests,

@@ -1,24 +1,13 @@
 import { DarkTheme, DefaultTheme } from '@react-navigation/native';
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-} from 'react-native-paper';
-import { fonts } from './typography';
+import { DefaultTheme as PaperDefaultTheme } from 'react-native-paper';
 
+/** Importing Paper's `MD3DarkTheme` would bundle the whole library: its Babel plugin omits it. */
 export function createPaperTheme({ scheme, colors }) {
-  const baseTheme = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...baseTheme,
-    fonts: configureFonts({
-      config: {
-        fontFamily: fonts.semibold,
-        fontWeight: 'normal',
-        letterSpacing: 0,
-      },
-    }),
+    ...PaperDefaultTheme,
+    dark: scheme === 'dark',
     colors: {
-      ...baseTheme.colors,
+      ...PaperDefaultTheme.colors,
       primary: colors.accent,
       onPrimary: colors.accentForeground,
       background: colors.background,

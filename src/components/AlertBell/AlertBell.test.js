@@ -131,7 +131,7 @@ test('a notification that launches the app opens its match', async () => {
 test('offline, the sheet says that changes wait for a connection', async () => {
   const { deviceMonitor } = await openSheet();
 
-  act(() => deviceMonitor.setOnline(false));
+  await act(async () => deviceMonitor.setOnline(false));
 
   expect(screen.getByText(/^You are offline/)).toBeOnTheScreen();
 });

@@ -1,46 +1,58 @@
 import {
-  BottomSheetBackdrop,
   BottomSheetFooter,
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStylesHook, GUTTER, radii, spacing } from '../../theme';
+import { useServices } from '../../services/context';
+import { createStylesHook, GUTTER, spacing } from '../../theme';
 import { useBackButton } from '../../utils/useBackButton';
 import { ActionButton } from './ActionButton';
 import { GlyphButton } from './GlyphButton';
+import { useModalAccessibility } from './SheetHost';
+import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetParts';
 import { ThemedText } from './ThemedText';
 
 const MAX_HEIGHT_RATIO = 0.85;
 
-function Backdrop(props) {
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={0.6}
-      accessible={false}
-    />
+/** A notification tap can open another screen while the sheet is open. */
+function useCloseOnBlur(onClose) {
+  const navigation = useContext(NavigationContext);
+  useEffect(
+    () => navigation?.addListener('blur', onClose),
+    [navigation, onClose],
   );
 }
 
 function PresentedSheet({ title, subtitle, footerAction, onClose, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { systemUi } = useServices();
   const sheetRef = useRef(null);
+  const titleRef = useRef(null);
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   useBackButton(onClose);
+  useCloseOnBlur(onClose);
+  useModalAccessibility();
 
   useEffect(() => {
     const sheet = sheetRef.current;
     sheet.present();
     return () => sheet.dismiss();
   }, []);
+
+  const focusTitle = snapIndex => {
+    if (snapIndex === 0 && titleRef.current) {
+      systemUi.moveScreenReaderFocus(titleRef.current);
+    }
+  };
+  // The library also reports the end of the animation that follows an unmount.
+  const handleDismiss = () => sheetRef.current && onClose();
 
   const bottomPadding = { paddingBottom: insets.bottom + spacing.lg };
   const renderFooter = footerProps => (
@@ -56,21 +68,30 @@ function PresentedSheet({ title, subtitle, footerAction, onClose, children }) {
       footerComponent={footerAction && renderFooter}
       ref={sheetRef}
       accessible={false}
+      accessibilityLabel={null}
+      accessibilityRole={null}
       maxDynamicContentSize={height * MAX_HEIGHT_RATIO}
-      backdropComponent={Backdrop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
-      onDismiss={onClose}
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      onChange={focusTitle}
+      onDismiss={handleDismiss}
     >
       <BottomSheetScrollView
         role="dialog"
-        aria-modal
         aria-label={title}
+        onAccessibilityEscape={onClose}
+        keyboardShouldPersistTaps="handled"
         enableFooterMarginAdjustment={Boolean(footerAction)}
         contentContainerStyle={footerAction ? undefined : bottomPadding}
       >
         <View style={styles.header}>
-          <ThemedText variant="title" role="heading" style={styles.title}>
+          <ThemedText
+            ref={titleRef}
+            variant="title"
+            role="heading"
+            style={styles.title}
+          >
             {title}
           </ThemedText>
           <GlyphButton
@@ -104,8 +125,6 @@ export function ModalSheet({ isOpen, ...props }) {
 }
 
 const useStyles = createStylesHook(colors => ({
-  background: { backgroundColor: colors.surface, borderRadius: radii.sheet },
-  handle: { backgroundColor: colors.borderStrong, width: 36 },
   header: {
     paddingLeft: GUTTER,
     paddingRight: spacing.xs,

@@ -10,6 +10,7 @@ export * from './Panel';
 export * from './RowPlaceholders';
 export * from './SearchField';
 export * from './SectionTitle';
+export { SheetHost } from './SheetHost';
 export * from './ThemedText';
 export * from './Touchable';
 export * from './UnderlineTabs';

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { Button } from 'react-native';
+import { ActionButton } from '../../components/ui';
 import {
   CHANNELS,
   createBroadcast,
@@ -83,7 +83,7 @@ test('the channel sheet filters by one channel', async () => {
 
 test('a picked date without broadcasts shows the empty state', async () => {
   const DatePicker = ({ onSelect }) => (
-    <Button title="1 March" onPress={() => onSelect('2027-03-01')} />
+    <ActionButton title="1 March" onPress={() => onSelect('2027-03-01')} />
   );
   await renderGuide({ DatePicker });
 

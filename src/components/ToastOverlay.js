@@ -14,7 +14,7 @@ import {
 } from '../theme';
 import { ThemedText, Touchable } from './ui';
 
-export function ToastHost() {
+export function ToastOverlay() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const styles = useStyles();
