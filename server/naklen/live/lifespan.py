@@ -11,6 +11,15 @@ from naklen.live.subscriber import ChangeSubscriber
 # At the default of 700, the objects that one fan-out allocates trigger full collections, each
 # of which scans every connection and delays the push by hundreds of milliseconds.
 GC_ALLOCATION_THRESHOLD = 100_000
+CANCELLATION_INTERVAL_SECONDS = 0.1
+
+
+async def cancel_tasks(tasks: list[asyncio.Task[None]]) -> None:
+    """Cancel until each has ended: a task that is connecting to Redis can miss a cancellation."""
+    while not all(task.done() for task in tasks):
+        for task in tasks:
+            task.cancel()
+        await asyncio.wait(tasks, timeout=CANCELLATION_INTERVAL_SECONDS)
 
 
 @asynccontextmanager
@@ -24,6 +33,4 @@ async def run_live_updates(app: FastAPI) -> AsyncIterator[None]:
         await subscriber.started.wait()
         yield
     finally:
-        for task in tasks:
-            task.cancel()
-        await asyncio.wait(tasks)
+        await cancel_tasks(tasks)
