@@ -13,6 +13,9 @@ jest.mock('react-native-get-random-values', () => ({}));
 
 require('react-native-reanimated').setUpTests();
 
+// Hermes lacks it, so the tests use the same polyfill as a phone.
+delete Intl.PluralRules;
+
 /** Sunday 17 January 2027, 20:00 in Istanbul. */
 beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-17T17:00:00Z') }));
 
