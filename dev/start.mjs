@@ -31,7 +31,7 @@ function createServerCommand(name, moduleArguments) {
 
 const apiCommand = createServerCommand('api', [
   `uvicorn dev.main:app --host ${apiHost} --port ${apiPort}`,
-  '--ws websockets-sansio --ws-per-message-deflate false',
+  '--ws websockets-sansio --ws-per-message-deflate false --ws-max-size 1024',
   '--log-level warning --timeout-graceful-shutdown 2',
 ]);
 const workerCommand = createServerCommand('worker', [

@@ -4,7 +4,7 @@ import { rnw } from 'vite-plugin-rnw';
 
 const { API_PORT = '8000', PREVIEW_PORT = '5173' } = process.env;
 const WORKLET_SOURCE =
-  /worklet|react-native-reanimated|react-native-gesture-handler/;
+  /['"]worklet['"]|react-native-(reanimated|gesture-handler|worklets)/;
 
 /** Compiles worklets in app and library code; without it, animations silently do nothing. */
 const workletsPlugin = {

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { selectToday } from '../store/device/slice';
 import { createStylesHook, GUTTER, MIN_TOUCH_SIZE, spacing } from '../theme';
 import { formatDate, formatTime, toDateKey } from '../utils/dates';
-import { Glyph, ThemedText, Touchable } from './ui';
+import { Glyph, ThemedText, Touchable, useLiveRegion } from './ui';
 
 function formatLastUpdated(fetchedAt, today, t) {
   const date =
@@ -19,6 +19,11 @@ export function QueryBanner({ query }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const today = useSelector(selectToday);
+  useLiveRegion(
+    { offline: t('query.offline'), failed: t('query.unavailable') }[
+      query.status
+    ],
+  );
   if (!query.data || query.status === 'ready') {
     return null;
   }

@@ -18,6 +18,15 @@ export function QueryFallback({ query, placeholderShape }) {
       />
     );
   }
+  if (query.isNotFound) {
+    return (
+      <MessageView
+        icon="calendar-remove-outline"
+        title={t('query.notFound')}
+        hint={t('query.notFoundHint')}
+      />
+    );
+  }
   return (
     <MessageView
       icon="alert-circle-outline"

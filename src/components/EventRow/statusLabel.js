@@ -6,7 +6,7 @@ import {
   hasUnscoredWinner,
 } from '../../sports/results';
 import { formatTime } from '../../utils/dates';
-import { getEventTitle, getTeamName } from '../../utils/names';
+import { getEventTitle, getTeamName, translateKey } from '../../utils/names';
 
 const formatShootout = (score, t) => ({
   text: t('sports:resultTypes.penalties'),
@@ -30,10 +30,10 @@ function formatResult({ shootoutScore, resultType, sportId }, t) {
   if (shootoutScore) {
     return formatShootout(shootoutScore, t);
   }
-  const key = resultType
-    ? `resultTypes.${resultType}`
-    : `phases.${getSportDefinition(sportId).finishedKey}`;
-  return { text: t(`sports:${key}`) };
+  const text = resultType
+    ? translateKey('sports:resultTypes', resultType, t)
+    : t(`sports:phases.${getSportDefinition(sportId).finishedKey}`);
+  return { text };
 }
 
 /** Returns `{ text, detail?, color }` for the time or status of `event` in `phase`. */

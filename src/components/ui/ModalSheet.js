@@ -8,7 +8,9 @@ import { useContext, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDispatch } from 'react-redux';
 import { useServices } from '../../services/context';
+import { toastDismissed } from '../../store/toast/slice';
 import { createStylesHook, GUTTER, spacing } from '../../theme';
 import { useBackButton } from '../../utils/useBackButton';
 import { ActionButton } from './ActionButton';
@@ -31,6 +33,7 @@ function useCloseOnBlur(onClose) {
 function PresentedSheet({ title, subtitle, footerAction, onClose, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const dispatch = useDispatch();
   const { systemUi } = useServices();
   const sheetRef = useRef(null);
   const titleRef = useRef(null);
@@ -39,6 +42,11 @@ function PresentedSheet({ title, subtitle, footerAction, onClose, children }) {
   useBackButton(onClose);
   useCloseOnBlur(onClose);
   useModalAccessibility();
+
+  useEffect(() => {
+    // An earlier toast would cover the sheet's buttons.
+    dispatch(toastDismissed());
+  }, [dispatch]);
 
   useEffect(() => {
     const sheet = sheetRef.current;

@@ -14,3 +14,4 @@ export { SheetHost } from './SheetHost';
 export * from './ThemedText';
 export * from './Touchable';
 export * from './UnderlineTabs';
+export * from './useLiveRegion';

@@ -208,3 +208,13 @@ test.each([
 
   expect(navigationRef.getCurrentRoute()).toMatchObject({ name, params });
 });
+
+test('an event that the server no longer has is not reported as an outage', async () => {
+  await renderApp({
+    routes: { 'GET /events/derby': () => Promise.reject({ status: 404 }) },
+  });
+
+  await openScreen('MatchDetail', { eventId: 'derby' });
+
+  expect(screen.getByText('This page is no longer listed')).toBeOnTheScreen();
+});

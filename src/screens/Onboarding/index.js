@@ -76,25 +76,25 @@ export function OnboardingScreen() {
       </View>
       <KeyboardAvoidingView behavior="padding" style={styles.body}>
         <Step />
+        <View style={[styles.footer, { paddingBottom }]}>
+          {isLastStep ? (
+            <>
+              <ActionButton
+                icon="bell-ring-outline"
+                title={t('alerts.allow')}
+                onPress={allowAlerts}
+              />
+              <ActionButton
+                kind="plain"
+                title={t('alerts.decline')}
+                onPress={complete}
+              />
+            </>
+          ) : (
+            <ActionButton title={t('continue')} onPress={goForward} />
+          )}
+        </View>
       </KeyboardAvoidingView>
-      <View style={[styles.footer, { paddingBottom }]}>
-        {isLastStep ? (
-          <>
-            <ActionButton
-              icon="bell-ring-outline"
-              title={t('alerts.allow')}
-              onPress={allowAlerts}
-            />
-            <ActionButton
-              kind="plain"
-              title={t('alerts.decline')}
-              onPress={complete}
-            />
-          </>
-        ) : (
-          <ActionButton title={t('continue')} onPress={goForward} />
-        )}
-      </View>
     </Screen>
   );
 }

@@ -118,14 +118,14 @@ export function GuideRow({ eventId, broadcasts }) {
         </View>
       </View>
       {score && (
-        <ThemedText
-          aria-hidden
-          variant="score"
-          color={isInPlay(event) ? 'live' : 'textSubdued'}
-          style={styles.score}
-        >
-          {score}
-        </ThemedText>
+        <View aria-hidden style={styles.score}>
+          <ThemedText
+            variant="score"
+            color={isInPlay(event) ? 'live' : 'textSubdued'}
+          >
+            {score}
+          </ThemedText>
+        </View>
       )}
       {hasBell && (
         <AlertBell scope="event" targetId={eventId} color="textSubdued" />

@@ -56,8 +56,9 @@ export function* fetchQuery(query) {
     yield put(
       querySucceeded({ key: query.key, data, response, fetchedAt: Date.now() }),
     );
-  } catch {
-    yield put(queryFailed(query.key));
+  } catch (error) {
+    const isNotFound = error.response?.status === 404;
+    yield put(queryFailed({ key: query.key, isNotFound }));
   }
 }
 

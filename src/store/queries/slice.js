@@ -11,6 +11,7 @@ const EMPTY_QUERY_STATE = {
   data: null,
   fetchedAt: null,
   hasFailed: false,
+  isNotFound: false,
   isRefreshing: false,
 };
 
@@ -44,9 +45,10 @@ export const queriesSlice = createSlice({
         queryState.data = data;
       }
     },
-    queryFailed(state, { payload: key }) {
+    queryFailed(state, { payload: { key, isNotFound } }) {
       Object.assign(getQueryState(state, key), {
         hasFailed: true,
+        isNotFound,
         isRefreshing: false,
       });
     },

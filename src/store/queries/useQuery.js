@@ -67,6 +67,7 @@ export function useQuery(query) {
     data: queryState.data,
     fetchedAt: queryState.fetchedAt,
     isRefreshing: queryState.isRefreshing,
+    isNotFound: queryState.hasFailed && queryState.isNotFound,
     status: getStatus(queryState, isOnline),
     refresh: () => dispatch(refreshRequested(key)),
   };

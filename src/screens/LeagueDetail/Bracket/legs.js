@@ -1,4 +1,5 @@
 import { formatDate, getEventDateKey } from '../../../utils/dates';
+import { translateKey } from '../../../utils/names';
 
 /** More legs than this are a series, whose games do not fit on one line. */
 const MAX_LISTED_LEG_COUNT = 2;
@@ -34,7 +35,8 @@ export function formatLegs(tie, legs, t) {
     tie.shootoutScore &&
     t('leagues:bracket.penalties', { score: formatScore(tie.shootoutScore) });
   const ending =
-    lastLeg.resultType && t(`sports:resultTypes.${lastLeg.resultType}`);
+    lastLeg.resultType &&
+    translateKey('sports:resultTypes', lastLeg.resultType, t);
   const parts =
     legs.length === MAX_LISTED_LEG_COUNT
       ? [...legs.map(leg => formatLeg(tie, leg, t)), penalties]

@@ -6,7 +6,12 @@ import { ScoreHighlight } from '../../../components/EventRow/ScoreHighlight';
 import { describeWinner } from '../../../components/EventRow/statusLabel';
 import { LiveDot } from '../../../components/LiveDot';
 import { TeamCrest } from '../../../components/TeamCrest';
-import { Glyph, ThemedText, Touchable } from '../../../components/ui';
+import {
+  Glyph,
+  ThemedText,
+  Touchable,
+  useLiveRegion,
+} from '../../../components/ui';
 import { formatScore } from '../../../sports/results';
 import { selectEvents } from '../../../store/entities/selectors';
 import { createStylesHook, GUTTER, radii, spacing } from '../../../theme';
@@ -79,6 +84,7 @@ function SidesHeadline({ match }) {
   );
   const aggregate =
     sport.hasAggregate && firstLeg && getAggregate(event, firstLeg);
+  useLiveRegion(score && text);
   const notes = [
     aggregate && t('match:aggregate', { score: formatScore(aggregate) }),
     describeWinner(event, teams, t),
