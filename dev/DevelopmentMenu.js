@@ -1,14 +1,14 @@
 import { useEffect, useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { FilterChip, ModalSheet, SectionTitle } from '../src/components/ui';
+import { FilterChip, ModalSheet, ListHeading } from '../src/components/ui';
 import { useServices } from '../src/services/context';
 import { foregroundChanged } from '../src/store/device/slice';
 import {
   createStylesHook,
   GUTTER,
   MIN_TOUCH_SIZE,
-  radii,
+  corners,
   spacing,
   textVariants,
 } from '../src/theme';
@@ -61,7 +61,7 @@ export function DevelopmentMenu({ subscribeToRequests }) {
 
   return (
     <ModalSheet isOpen title="Development" onClose={closeMenu}>
-      <SectionTitle title="Test user and store account" />
+      <ListHeading title="Test user and store account" />
       <TextInput
         aria-label="Test user"
         value={options.username}
@@ -75,7 +75,7 @@ export function DevelopmentMenu({ subscribeToRequests }) {
       />
       {OUTCOME_GROUPS.map(({ option, title, outcomes }) => (
         <View key={option}>
-          <SectionTitle title={title} />
+          <ListHeading title={title} />
           <View style={styles.chips}>
             {outcomes.map(outcome => (
               <FilterChip
@@ -100,7 +100,7 @@ const useStyles = createStylesHook(colors => ({
     marginHorizontal: GUTTER,
     marginBottom: spacing.md,
     paddingHorizontal: spacing.md,
-    borderRadius: radii.control,
+    borderRadius: corners.control,
     backgroundColor: colors.surfaceRaised,
     color: colors.text,
   },

@@ -8,7 +8,7 @@ import {
   Touchable,
 } from '../src/components/ui';
 import { useServices } from '../src/services/context';
-import { createStylesHook, radii, spacing } from '../src/theme';
+import { createStylesHook, corners, spacing } from '../src/theme';
 
 const VISIBLE_DURATION_MS = 10_000;
 const MAX_VISIBLE_COUNT = 3;
@@ -83,7 +83,7 @@ const useStyles = createStylesHook(colors => ({
     pointerEvents: 'box-none',
   },
   banner: {
-    borderRadius: radii.panel,
+    borderRadius: corners.panel,
     borderWidth: 1,
     borderColor: colors.borderStrong,
     backgroundColor: colors.surfaceFloating,
@@ -102,7 +102,7 @@ const useStyles = createStylesHook(colors => ({
   appIcon: {
     width: 36,
     height: 36,
-    borderRadius: radii.chip,
+    borderRadius: corners.chip,
     backgroundColor: colors.accent,
     alignItems: 'center',
     justifyContent: 'center',

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectIsPlusActive } from '../store/plus/slice';
-import { createStylesHook, radii, spacing } from '../theme';
+import { createStylesHook, corners, spacing } from '../theme';
 import { PitchBackdrop } from './PitchBackdrop';
 import { Glyph, Panel, ThemedText, Touchable } from './ui';
 
@@ -65,7 +65,7 @@ const useStyles = createStylesHook(colors => ({
   icon: {
     width: 48,
     height: 48,
-    borderRadius: radii.control,
+    borderRadius: corners.control,
     backgroundColor: colors.accent,
     alignItems: 'center',
     justifyContent: 'center',
@@ -75,7 +75,7 @@ const useStyles = createStylesHook(colors => ({
     alignSelf: 'flex-start',
     paddingHorizontal: 6,
     paddingVertical: 2,
-    borderRadius: radii.chip,
+    borderRadius: corners.chip,
     borderWidth: 1,
     borderColor: colors.borderStrong,
   },

@@ -5,7 +5,7 @@ import {
   createStylesHook,
   getReadableColor,
   MIN_TOUCH_SIZE,
-  radii,
+  corners,
   useAppTheme,
 } from '../theme';
 import { Glyph, ThemedText, Touchable } from './ui';
@@ -74,7 +74,7 @@ const useStyles = createStylesHook(colors => ({
     minWidth: MIN_TOUCH_SIZE,
     minHeight: CHIP_HEIGHT,
     paddingHorizontal: 7,
-    borderRadius: radii.chip,
+    borderRadius: corners.chip,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

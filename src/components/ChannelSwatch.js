@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { getReadableColor, radii } from '../theme';
+import { getReadableColor, corners } from '../theme';
 import { Glyph } from './ui';
 
 /** A tile in the channel's brand colour, for rows that already show its name. */
@@ -19,7 +19,7 @@ const styles = StyleSheet.create({
   tile: {
     width: 32,
     height: 32,
-    borderRadius: radii.chip,
+    borderRadius: corners.chip,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectToday } from '../store/device/slice';
-import { createStylesHook, radii, spacing } from '../theme';
+import { createStylesHook, corners, spacing } from '../theme';
 import { addDays, formatDate } from '../utils/dates';
 import { ThemedText, Touchable } from './ui';
 
@@ -114,7 +114,7 @@ const useStyles = createStylesHook(colors => ({
   content: { paddingHorizontal: SIDE_PADDING },
   day: {
     minHeight: 46,
-    borderRadius: radii.control,
+    borderRadius: corners.control,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { createStylesHook, MIN_TOUCH_SIZE, radii, spacing } from '../theme';
+import { createStylesHook, MIN_TOUCH_SIZE, corners, spacing } from '../theme';
 import { Glyph, ThemedText, Touchable } from './ui';
 
 /** The result of an action, beside its control. `action` is `{ title, onPress }`. */
@@ -47,7 +47,7 @@ export function InlineNotice({
 const useStyles = createStylesHook(colors => ({
   notice: {
     padding: spacing.md,
-    borderRadius: radii.control,
+    borderRadius: corners.control,
     backgroundColor: colors.surfaceRaised,
     flexDirection: 'row',
     alignItems: 'center',

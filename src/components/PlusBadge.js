@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { createStylesHook, radii, spacing } from '../theme';
+import { createStylesHook, corners, spacing } from '../theme';
 import { Glyph, ThemedText } from './ui';
 
 export function PlusBadge() {
@@ -20,7 +20,7 @@ const useStyles = createStylesHook(colors => ({
   badge: {
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
-    borderRadius: radii.pill,
+    borderRadius: corners.pill,
     backgroundColor: colors.accent,
     flexDirection: 'row',
     alignItems: 'center',

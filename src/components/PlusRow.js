@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectIsPlusActive } from '../store/plus/slice';
-import { createStylesHook, radii } from '../theme';
+import { createStylesHook, corners } from '../theme';
 import { Glyph, MenuRow } from './ui';
 
 export function PlusRow() {
@@ -33,7 +33,7 @@ const useStyles = createStylesHook(colors => ({
   icon: {
     width: 40,
     height: 40,
-    borderRadius: radii.pill,
+    borderRadius: corners.pill,
     backgroundColor: colors.accent,
     alignItems: 'center',
     justifyContent: 'center',

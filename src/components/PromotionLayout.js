@@ -1,6 +1,6 @@
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStylesHook, GUTTER, radii, spacing } from '../theme';
+import { createStylesHook, GUTTER, corners, spacing } from '../theme';
 import { PitchBackdrop } from './PitchBackdrop';
 import { Screen } from './Screen';
 import { StackHeader } from './StackHeader';
@@ -69,7 +69,7 @@ const useStyles = createStylesHook(colors => ({
     flexGrow: 1,
     maxHeight: 400,
     padding: spacing.lg,
-    borderRadius: radii.sheet,
+    borderRadius: corners.sheet,
     overflow: 'hidden',
     alignItems: 'center',
     justifyContent: 'center',
@@ -79,7 +79,7 @@ const useStyles = createStylesHook(colors => ({
   benefitIcon: {
     width: 40,
     height: 40,
-    borderRadius: radii.control,
+    borderRadius: corners.control,
     backgroundColor: colors.accentTint,
     alignItems: 'center',
     justifyContent: 'center',

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectToday } from '../store/device/slice';
 import { createStylesHook, GUTTER, MIN_TOUCH_SIZE, spacing } from '../theme';
-import { formatDate, formatTime, toDateKey } from '../utils/dates';
+import { formatDate, formatTimeOfDay, toDateKey } from '../utils/dates';
 import { Glyph, ThemedText, Touchable, useLiveRegion } from './ui';
 
 function formatLastUpdated(fetchedAt, today, t) {
@@ -11,7 +11,7 @@ function formatLastUpdated(fetchedAt, today, t) {
     toDateKey(fetchedAt) === today
       ? ''
       : `${formatDate(fetchedAt, 'dayMonth', t)} `;
-  return t('query.lastUpdated', { time: date + formatTime(fetchedAt) });
+  return t('query.lastUpdated', { time: date + formatTimeOfDay(fetchedAt) });
 }
 
 /** The bar above rows that are not current. `query` is the result of `useQuery`. */

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectIsDemo } from '../store/queries/serverInfo';
-import { createStylesHook, GUTTER, radii, spacing } from '../theme';
+import { createStylesHook, GUTTER, corners, spacing } from '../theme';
 import { GlyphButton, ThemedText } from './ui';
 import { Wordmark } from './Wordmark';
 
@@ -68,7 +68,7 @@ const useStyles = createStylesHook(colors => ({
     marginTop: spacing.xs,
     paddingHorizontal: 6,
     paddingVertical: 2,
-    borderRadius: radii.chip,
+    borderRadius: corners.chip,
     backgroundColor: colors.surfaceRaised,
     overflow: 'hidden',
   },

@@ -4,7 +4,7 @@ import {
   fonts,
   getReadableColor,
   getTeamColors,
-  radii,
+  corners,
   useAppTheme,
 } from '../theme';
 import { getInitials } from '../utils/names';
@@ -101,7 +101,7 @@ const styles = StyleSheet.create({
   disc: {
     width: '92%',
     height: '92%',
-    borderRadius: radii.pill,
+    borderRadius: corners.pill,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -9,7 +9,7 @@ import {
   createStylesHook,
   GUTTER,
   MIN_TOUCH_SIZE,
-  radii,
+  corners,
   spacing,
 } from '../theme';
 import { ThemedText, Touchable } from './ui';
@@ -67,7 +67,7 @@ const useStyles = createStylesHook(colors => ({
   },
   toast: {
     minHeight: 48,
-    borderRadius: radii.control,
+    borderRadius: corners.control,
     backgroundColor: colors.text,
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { createStylesHook, radii } from '../theme';
+import { createStylesHook, corners } from '../theme';
 import { Glyph } from './ui';
 
 /** The provider's logo for a signed-in `user`, and a generic figure for a guest. */
@@ -17,7 +17,7 @@ export function UserAvatar({ user, size = 40 }) {
 
 const useStyles = createStylesHook(colors => ({
   avatar: {
-    borderRadius: radii.pill,
+    borderRadius: corners.pill,
     backgroundColor: colors.accentTint,
     alignItems: 'center',
     justifyContent: 'center',

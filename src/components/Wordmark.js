@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { createStylesHook, radii } from '../theme';
+import { createStylesHook, corners } from '../theme';
 import { ThemedText } from './ui';
 
 export function Wordmark() {
@@ -26,7 +26,7 @@ const useStyles = createStylesHook(colors => ({
     height: 9,
     marginLeft: 3,
     marginBottom: 6,
-    borderRadius: radii.pill,
+    borderRadius: corners.pill,
     backgroundColor: colors.accent,
   },
 }));

@@ -5,7 +5,7 @@ import { Glyph, ThemedText, Touchable } from '../components/ui';
 import {
   createStylesHook,
   GUTTER,
-  radii,
+  corners,
   spacing,
   TAB_BAR_HEIGHT,
 } from '../theme';
@@ -73,7 +73,7 @@ const useStyles = createStylesHook(colors => ({
     right: GUTTER,
     height: TAB_BAR_HEIGHT,
     paddingHorizontal: spacing.xs,
-    borderRadius: radii.pill,
+    borderRadius: corners.pill,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surfaceFloating,
@@ -84,7 +84,7 @@ const useStyles = createStylesHook(colors => ({
   pill: {
     width: 48,
     height: 30,
-    borderRadius: radii.pill,
+    borderRadius: corners.pill,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',

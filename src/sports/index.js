@@ -9,7 +9,7 @@ import { tennis } from './tennis';
 import { unknownSport } from './unknownSport';
 import { volleyball } from './volleyball';
 
-export const SPORTS = [
+export const SPORT_DEFINITIONS = [
   football,
   basketball,
   volleyball,
@@ -20,7 +20,7 @@ export const SPORTS = [
   motorsport,
 ];
 
-const sportsById = keyBy(SPORTS, 'id');
+const sportsById = keyBy(SPORT_DEFINITIONS, 'id');
 
 export const getSportDefinition = sportId =>
   sportsById[sportId] ?? unknownSport;

@@ -19,7 +19,7 @@ export const getEventDateKey = event =>
     ? toDateKey(event.startAt)
     : moment.utc(event.startAt).format(DATE_KEY_FORMAT);
 
-export const formatTime = time => moment(time).format('HH:mm');
+export const formatTimeOfDay = time => moment(time).format('HH:mm');
 
 /** `style` is a key under `dateFormats` in the common translations. */
 export const formatDate = (time, style, t) =>

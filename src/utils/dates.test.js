@@ -1,11 +1,11 @@
 import { createEvent } from '../testing/fixtures';
-import { formatTime, getEventDateKey } from './dates';
+import { formatTimeOfDay, getEventDateKey } from './dates';
 import { sortByStartTime } from './eventOrder';
 
 test('21:30 UTC is 00:30 of the next day in Istanbul', () => {
   const event = createEvent({ startAt: '2027-01-11T21:30:00Z' });
 
-  expect([getEventDateKey(event), formatTime(event.startAt)]).toEqual([
+  expect([getEventDateKey(event), formatTimeOfDay(event.startAt)]).toEqual([
     '2027-01-12',
     '00:30',
   ]);

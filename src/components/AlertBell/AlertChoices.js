@@ -11,7 +11,7 @@ import {
 import { resolveAlert } from '../../store/alerts/precedence';
 import { selectAlertRules } from '../../store/alerts/selectors';
 import { GUTTER, spacing } from '../../theme';
-import { ActionButton, Separator } from '../ui';
+import { ActionButton, RowDivider } from '../ui';
 import { ALERT_ICONS, AlertSwitch } from './AlertSwitch';
 import { DeliveryNotice } from './DeliveryNotice';
 
@@ -56,7 +56,7 @@ export function AlertChoices({ target, sportId, types, limitation, isActive }) {
         isOn={isActive}
         onChange={setAll}
       />
-      <Separator />
+      <RowDivider />
       {alerts.map(alert => (
         <AlertSwitch
           key={alert.type}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectHasRegistrationFailed } from '../../store/alerts/slice';
 import { selectIsOnline } from '../../store/device/slice';
-import { createStylesHook, GUTTER, radii, spacing } from '../../theme';
+import { createStylesHook, GUTTER, corners, spacing } from '../../theme';
 import { Glyph, ThemedText } from '../ui';
 
 /** Says why live alerts do not arrive, or why a change has not reached the server yet. */
@@ -33,7 +33,7 @@ const useStyles = createStylesHook(colors => ({
     marginHorizontal: GUTTER,
     marginBottom: spacing.sm,
     padding: spacing.md,
-    borderRadius: radii.control,
+    borderRadius: corners.control,
     backgroundColor: colors.surfaceRaised,
     flexDirection: 'row',
     alignItems: 'center',

@@ -6,7 +6,7 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import { createStylesHook, radii, spacing } from '../../theme';
+import { createStylesHook, corners, spacing } from '../../theme';
 
 /** A fade is not motion, so it also runs under Reduce Motion. */
 const FADE_OUT = {
@@ -45,7 +45,7 @@ const useStyles = createStylesHook(colors => ({
     bottom: -1,
     left: -spacing.xs,
     right: -spacing.xs,
-    borderRadius: radii.chip,
+    borderRadius: corners.chip,
     backgroundColor: colors.liveTint,
   },
 }));

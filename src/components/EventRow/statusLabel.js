@@ -5,7 +5,7 @@ import {
   getScore,
   hasUnscoredWinner,
 } from '../../sports/results';
-import { formatTime } from '../../utils/dates';
+import { formatTimeOfDay } from '../../utils/dates';
 import { getEventTitle, getTeamName, translateKey } from '../../utils/names';
 
 const formatShootout = (score, t) => ({
@@ -41,9 +41,9 @@ export function getStatusLabel(event, phase, t) {
   switch (phase) {
     case 'upcoming':
     case 'onAir':
-      return { text: formatTime(event.startAt), color: 'text' };
+      return { text: formatTimeOfDay(event.startAt), color: 'text' };
     case 'aired':
-      return { text: formatTime(event.startAt), color: 'textSubdued' };
+      return { text: formatTimeOfDay(event.startAt), color: 'textSubdued' };
     case 'live':
     case 'halftime':
       return {

@@ -1,5 +1,5 @@
 import { ActivityIndicator } from 'react-native';
-import { createStylesHook, radii, spacing, useAppTheme } from '../../theme';
+import { createStylesHook, corners, spacing, useAppTheme } from '../../theme';
 import { Glyph } from './Glyph';
 import { ThemedText } from './ThemedText';
 import { Touchable } from './Touchable';
@@ -51,7 +51,7 @@ const useStyles = createStylesHook(colors => ({
     minHeight: 48,
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.sm,
-    borderRadius: radii.control,
+    borderRadius: corners.control,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,4 +1,4 @@
-import { createStylesHook, radii, spacing } from '../../theme';
+import { createStylesHook, corners, spacing } from '../../theme';
 import { Glyph } from './Glyph';
 import { ThemedText } from './ThemedText';
 import { Touchable } from './Touchable';
@@ -34,7 +34,7 @@ const useStyles = createStylesHook(colors => ({
   chip: {
     minHeight: 36,
     paddingHorizontal: spacing.md,
-    borderRadius: radii.pill,
+    borderRadius: corners.pill,
     borderWidth: 1,
     borderColor: colors.surfaceRaised,
     backgroundColor: colors.surfaceRaised,

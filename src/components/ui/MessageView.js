@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { createStylesHook, radii, spacing } from '../../theme';
+import { createStylesHook, corners, spacing } from '../../theme';
 import { ActionButton } from './ActionButton';
 import { Glyph } from './Glyph';
 import { ThemedText } from './ThemedText';
@@ -38,7 +38,7 @@ const useStyles = createStylesHook(colors => ({
     width: 96,
     height: 96,
     marginBottom: spacing.sm,
-    borderRadius: radii.pill,
+    borderRadius: corners.pill,
     backgroundColor: colors.accentTint,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { createStylesHook, GUTTER, radii, spacing } from '../../theme';
+import { createStylesHook, GUTTER, corners, spacing } from '../../theme';
 
 /** One row of a card in a virtualized list: the first and last rows draw the card's ends. */
 export function PanelSlice({ isFirst, isLast, style, ...props }) {
@@ -22,7 +22,7 @@ export function Panel(props) {
   return <PanelSlice isFirst isLast {...props} />;
 }
 
-export function Separator() {
+export function RowDivider() {
   return <View style={useStyles().separator} />;
 }
 
@@ -36,14 +36,14 @@ const useStyles = createStylesHook(colors => ({
     overflow: 'hidden',
   },
   first: {
-    borderTopLeftRadius: radii.panel,
-    borderTopRightRadius: radii.panel,
+    borderTopLeftRadius: corners.panel,
+    borderTopRightRadius: corners.panel,
   },
   last: {
     marginBottom: spacing.md,
     borderBottomWidth: 1,
-    borderBottomLeftRadius: radii.panel,
-    borderBottomRightRadius: radii.panel,
+    borderBottomLeftRadius: corners.panel,
+    borderBottomRightRadius: corners.panel,
     boxShadow: `0 3px 4px -3px ${colors.shadow}`,
   },
   separator: { height: 1, backgroundColor: colors.border },

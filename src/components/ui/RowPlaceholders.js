@@ -8,7 +8,7 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
-import { createStylesHook, radii, spacing } from '../../theme';
+import { createStylesHook, corners, spacing } from '../../theme';
 import { PanelSlice } from './Panel';
 
 const ROWS_PER_PANEL = 3;
@@ -77,7 +77,7 @@ const useStyles = createStylesHook(colors => ({
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   block: {
     height: 12,
-    borderRadius: radii.chip,
+    borderRadius: corners.chip,
     backgroundColor: colors.border,
   },
   crest: { width: 20, height: 20 },

@@ -4,7 +4,7 @@ import {
   createStylesHook,
   fonts,
   MIN_TOUCH_SIZE,
-  radii,
+  corners,
   spacing,
   useAppTheme,
 } from '../../theme';
@@ -57,7 +57,7 @@ export function SearchField({
 const useStyles = createStylesHook(colors => ({
   field: {
     paddingLeft: spacing.md,
-    borderRadius: radii.control,
+    borderRadius: corners.control,
     backgroundColor: colors.surfaceRaised,
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,6 +1,6 @@
 import { BottomSheetBackdrop } from '@gorhom/bottom-sheet';
 import { StyleSheet, View } from 'react-native';
-import { createStylesHook, radii } from '../../theme';
+import { createStylesHook, corners } from '../../theme';
 
 // These replace the library's parts, which screen readers announce in English only.
 
@@ -28,7 +28,7 @@ export function SheetHandle() {
 const useStyles = createStylesHook(colors => ({
   backdrop: { pointerEvents: 'box-none' },
   background: {
-    borderRadius: radii.sheet,
+    borderRadius: corners.sheet,
     backgroundColor: colors.surface,
     pointerEvents: 'none',
   },
@@ -37,7 +37,7 @@ const useStyles = createStylesHook(colors => ({
     width: 36,
     height: 4,
     margin: 10,
-    borderRadius: radii.pill,
+    borderRadius: corners.pill,
     backgroundColor: colors.borderStrong,
   },
 }));

@@ -5,7 +5,7 @@ import {
   GlyphButton,
   MenuRow,
   Panel,
-  Separator,
+  RowDivider,
   ThemedText,
 } from '../../components/ui';
 import { selectIsOnline } from '../../store/device/slice';
@@ -17,7 +17,7 @@ import {
   syncRequested,
 } from '../../store/sync/slice';
 import { MIN_TOUCH_SIZE, spacing, useAppTheme } from '../../theme';
-import { formatDate, formatTime } from '../../utils/dates';
+import { formatDate, formatTimeOfDay } from '../../utils/dates';
 
 const STATUS_ICONS = {
   idle: 'cloud-check',
@@ -55,7 +55,7 @@ function RecordCounts() {
 function formatLastSync(syncedAt, t) {
   return syncedAt
     ? t('sync.lastSynced', {
-        time: `${formatDate(syncedAt, 'dayMonth', t)} ${formatTime(syncedAt)}`,
+        time: `${formatDate(syncedAt, 'dayMonth', t)} ${formatTimeOfDay(syncedAt)}`,
       })
     : t('sync.neverSynced');
 }
@@ -86,7 +86,7 @@ export function SyncPanel() {
   return (
     <Panel>
       <RecordCounts />
-      <Separator />
+      <RowDivider />
       <MenuRow
         icon={STATUS_ICONS[status]}
         color={status === 'failed' ? 'danger' : 'text'}

@@ -8,8 +8,8 @@ import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import {
   Panel,
-  SectionTitle,
-  Separator,
+  ListHeading,
+  RowDivider,
   ThemedText,
 } from '../../components/ui';
 import { UserAvatar } from '../../components/UserAvatar';
@@ -50,7 +50,7 @@ function ProfilePanel({ user }) {
           </ThemedText>
         </View>
       </View>
-      <Separator />
+      <RowDivider />
       <PlusRow />
     </Panel>
   );
@@ -68,11 +68,11 @@ export function AccountScreen() {
       {user && (
         <ScrollView contentContainerStyle={{ paddingBottom }}>
           <ProfilePanel user={user} />
-          <SectionTitle title={t('sync.title')} />
+          <ListHeading title={t('sync.title')} />
           <SyncPanel />
           <Panel>
             <SignOutRow />
-            <Separator />
+            <RowDivider />
             <DeleteAccountRow />
           </Panel>
         </ScrollView>

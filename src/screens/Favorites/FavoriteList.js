@@ -6,7 +6,7 @@ import {
   reorderItems,
 } from 'react-native-reorderable-list';
 import { useDispatch } from 'react-redux';
-import { MenuRow, Panel, SectionTitle, ThemedText } from '../../components/ui';
+import { MenuRow, Panel, ListHeading, ThemedText } from '../../components/ui';
 import {
   FAVORITE_LIMITS,
   favoritesReordered,
@@ -49,7 +49,7 @@ export function FavoriteList({ targetType, targets, onAdd }) {
 
   return (
     <>
-      <SectionTitle title={t(`titles.${targetType}`)} trailing={usage} />
+      <ListHeading title={t(`titles.${targetType}`)} trailing={usage} />
       <Panel>
         <NestedReorderableList
           data={targets}

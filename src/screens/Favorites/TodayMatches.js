@@ -9,7 +9,7 @@ import {
   Panel,
   PanelSlice,
   RowPlaceholders,
-  SectionTitle,
+  ListHeading,
 } from '../../components/ui';
 import { selectEvents } from '../../store/entities/selectors';
 import { selectFavoriteIds } from '../../store/records/selectors';
@@ -76,7 +76,7 @@ export function TodayMatches({ query }) {
     );
   return (
     <>
-      <SectionTitle title={t('todayTitle')} />
+      <ListHeading title={t('todayTitle')} />
       {query.data ? <MatchRows dayEventIds={query.data.eventIds} /> : fallback}
     </>
   );

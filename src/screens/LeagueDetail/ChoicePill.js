@@ -8,7 +8,7 @@ import {
   ThemedText,
   Touchable,
 } from '../../components/ui';
-import { createStylesHook, GUTTER, radii, spacing } from '../../theme';
+import { createStylesHook, GUTTER, corners, spacing } from '../../theme';
 
 /** More choices than this are drawn as chips, so that a season's 38 rounds fit on one screen. */
 const MAX_ROW_COUNT = 8;
@@ -89,7 +89,7 @@ const useStyles = createStylesHook(colors => ({
     minHeight: 36,
     paddingLeft: spacing.md,
     paddingRight: spacing.sm,
-    borderRadius: radii.pill,
+    borderRadius: corners.pill,
     backgroundColor: colors.surfaceRaised,
     flexDirection: 'row',
     alignItems: 'center',

@@ -15,7 +15,7 @@ import {
   Glyph,
   MessageView,
   PanelSlice,
-  SectionTitle,
+  ListHeading,
 } from '../../components/ui';
 import { selectCompetitions } from '../../store/entities/selectors';
 import { useQuery } from '../../store/queries/useQuery';
@@ -31,7 +31,7 @@ function LeagueItem({ item }) {
   const { t } = useTranslation('leagues');
   if (item.type === 'favorites') {
     return (
-      <SectionTitle
+      <ListHeading
         leading={<Glyph name="star" color="favorite" />}
         title={t('favorites')}
       />
@@ -39,7 +39,7 @@ function LeagueItem({ item }) {
   }
   if (item.type === 'country') {
     return (
-      <SectionTitle
+      <ListHeading
         leading={<CountryFlag countryCode={item.country} />}
         title={getCountryName(item.country, t) ?? item.country}
       />

@@ -9,7 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '../../components/Screen';
 import { createStylesHook, MIN_TOUCH_SIZE, spacing } from '../../theme';
 import { Backdrop } from './header/Backdrop';
-import { Scoreboard } from './header/Scoreboard';
+import { ScoreSummary } from './header/ScoreSummary';
 import { TOP_BAR_HEIGHT, TopBar } from './header/TopBar';
 
 const TAB_BAR_INDICES = [1];
@@ -64,7 +64,7 @@ export function CollapsingLayout({ match, tabBar, contentKey, children }) {
         showsVerticalScrollIndicator={false}
       >
         <View onLayout={measureScoreboard}>
-          <Scoreboard match={match} />
+          <ScoreSummary match={match} />
         </View>
         <View style={styles.opaque}>{tabBar}</View>
         <View style={[styles.opaque, contentSize]}>

@@ -5,17 +5,17 @@ import { QueryBanner } from '../../components/QueryBanner';
 import { QueryFallback } from '../../components/QueryFallback';
 import { UnderlineTabs } from '../../components/ui';
 import { CollapsingLayout } from './CollapsingLayout';
-import { InfoTab } from './InfoTab';
-import { LineupsTab } from './lineups/LineupsTab';
-import { StatsTab } from './StatsTab';
-import { SummaryTab } from './summary/SummaryTab';
+import { EventFacts } from './EventFacts';
+import { EventLineups } from './lineups/EventLineups';
+import { EventStats } from './EventStats';
+import { EventOverview } from './summary/EventOverview';
 import { hasSides, useMatch } from './useMatch';
 
 const TAB_COMPONENTS = {
-  summary: SummaryTab,
-  lineups: LineupsTab,
-  stats: StatsTab,
-  info: InfoTab,
+  summary: EventOverview,
+  lineups: EventLineups,
+  stats: EventStats,
+  info: EventFacts,
 };
 
 function listTabKeys(match) {

@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { createDayEventsQuery } from '../../api/events';
 import { AdSlot } from '../../components/AdSlot';
 import { DateStrip, useSelectedDate } from '../../components/DateStrip';
-import { LiveDot } from '../../components/LiveDot';
+import { InPlayMarker } from '../../components/InPlayMarker';
 import { QueryBanner } from '../../components/QueryBanner';
 import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
@@ -91,7 +91,7 @@ export function MatchesScreen() {
       <DateStrip selectedDate={date} onSelect={selectDate} />
       <ChipBar>
         <FilterChip
-          leading={<LiveDot />}
+          leading={<InPlayMarker />}
           title={liveCount > 0 ? `${t('live')} ${liveCount}` : t('live')}
           isSelected={isLiveOnly}
           onPress={toggleLive}

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Glyph, MenuRow, PanelSlice } from '../../components/ui';
-import { createStylesHook, radii, spacing } from '../../theme';
+import { createStylesHook, corners, spacing } from '../../theme';
 import { markPanelEnds } from '../../utils/listItems';
-import { StepLayout } from './StepLayout';
+import { OnboardingPage } from './OnboardingPage';
 
 const BENEFITS = markPanelEnds([
   { key: 'reminder', icon: 'television-play' },
@@ -15,7 +15,7 @@ export function AlertsStep() {
   const { t } = useTranslation('onboarding');
   const styles = useStyles();
   return (
-    <StepLayout name="alerts">
+    <OnboardingPage name="alerts">
       <View style={styles.illustration}>
         <View style={styles.halo}>
           <View style={styles.halo}>
@@ -32,7 +32,7 @@ export function AlertsStep() {
           />
         </PanelSlice>
       ))}
-    </StepLayout>
+    </OnboardingPage>
   );
 }
 
@@ -45,7 +45,7 @@ const useStyles = createStylesHook(colors => ({
   },
   halo: {
     padding: spacing.lg,
-    borderRadius: radii.pill,
+    borderRadius: corners.pill,
     backgroundColor: colors.accentTint,
   },
 }));

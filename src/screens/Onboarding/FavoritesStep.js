@@ -16,7 +16,7 @@ import {
   PanelSlice,
   RowPlaceholders,
   SearchField,
-  SectionTitle,
+  ListHeading,
 } from '../../components/ui';
 import { getSportName } from '../../sports';
 import {
@@ -29,7 +29,7 @@ import { toggleFavorite } from '../../store/records/toggleFavorite';
 import { useSearch } from '../../store/search/useSearch';
 import { GUTTER, spacing } from '../../theme';
 import { getLocalName, getTeamName } from '../../utils/names';
-import { StepLayout } from './StepLayout';
+import { OnboardingPage } from './OnboardingPage';
 
 const SUGGESTED_TEAM_COUNT = 6;
 const SUGGESTED_COMPETITION_COUNT = 4;
@@ -75,7 +75,7 @@ function TargetSection({ targetType, targets }) {
   });
   return (
     <>
-      <SectionTitle title={t(`titles.${targetType}`)} />
+      <ListHeading title={t(`titles.${targetType}`)} />
       {rows}
     </>
   );
@@ -135,7 +135,7 @@ export function FavoritesStep() {
   const [text, setText] = useState('');
   const search = useSearch(text);
   return (
-    <StepLayout name="favorites">
+    <OnboardingPage name="favorites">
       <SearchField
         value={text}
         onChangeText={setText}
@@ -154,7 +154,7 @@ export function FavoritesStep() {
           <SearchMatches {...search} />
         </View>
       )}
-    </StepLayout>
+    </OnboardingPage>
   );
 }
 

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Glyph, ThemedText, Touchable } from '../../components/ui';
-import { getSportName, SPORTS } from '../../sports';
+import { getSportName, SPORT_DEFINITIONS } from '../../sports';
 import { selectSettings } from '../../store/records/selectors';
 import { settingsChanged } from '../../store/records/settings';
-import { createStylesHook, GUTTER, radii, spacing } from '../../theme';
+import { createStylesHook, GUTTER, corners, spacing } from '../../theme';
 import { triggerSelectionHaptic } from '../../utils/haptics';
-import { StepLayout } from './StepLayout';
+import { OnboardingPage } from './OnboardingPage';
 
 function SportTile({ sport }) {
   const { t } = useTranslation();
@@ -49,15 +49,15 @@ function SportTile({ sport }) {
 export function SportsStep() {
   const styles = useStyles();
   return (
-    <StepLayout name="sports">
-      {chunk(SPORTS, 2).map(pair => (
+    <OnboardingPage name="sports">
+      {chunk(SPORT_DEFINITIONS, 2).map(pair => (
         <View key={pair[0].id} style={styles.row}>
           {pair.map(sport => (
             <SportTile key={sport.id} sport={sport} />
           ))}
         </View>
       ))}
-    </StepLayout>
+    </OnboardingPage>
   );
 }
 
@@ -72,7 +72,7 @@ const useStyles = createStylesHook(colors => ({
   tile: {
     flex: 1,
     padding: spacing.md,
-    borderRadius: radii.panel,
+    borderRadius: corners.panel,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,

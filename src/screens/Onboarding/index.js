@@ -9,7 +9,7 @@ import { useTabBarOffset } from '../../navigation/useBottomClearance';
 import { permissionRequested } from '../../store/alerts/slice';
 import { onboardingCompleted } from '../../store/onboarding/slice';
 import { toastDismissed } from '../../store/toast/slice';
-import { createStylesHook, GUTTER, radii, spacing } from '../../theme';
+import { createStylesHook, GUTTER, corners, spacing } from '../../theme';
 import { useBackButton } from '../../utils/useBackButton';
 import { AlertsStep } from './AlertsStep';
 import { FavoritesStep } from './FavoritesStep';
@@ -117,7 +117,7 @@ const useStyles = createStylesHook(colors => ({
   segment: {
     flex: 1,
     height: 4,
-    borderRadius: radii.pill,
+    borderRadius: corners.pill,
     backgroundColor: colors.border,
   },
   reachedSegment: { backgroundColor: colors.accent },

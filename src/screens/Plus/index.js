@@ -6,7 +6,7 @@ import { PlusBadge } from '../../components/PlusBadge';
 import { PromotionLayout } from '../../components/PromotionLayout';
 import { ActionButton, Glyph, ThemedText } from '../../components/ui';
 import { selectActiveEntitlement } from '../../store/plus/slice';
-import { createStylesHook, radii, spacing } from '../../theme';
+import { createStylesHook, corners, spacing } from '../../theme';
 import { formatDate } from '../../utils/dates';
 import { PurchaseActions } from './PurchaseActions';
 
@@ -87,7 +87,7 @@ const useStyles = createStylesHook(colors => ({
   icon: {
     width: 56,
     height: 56,
-    borderRadius: radii.panel,
+    borderRadius: corners.panel,
     backgroundColor: colors.accent,
     alignItems: 'center',
     justifyContent: 'center',

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { FavoriteStar } from '../../components/FavoriteStar';
 import { TeamCrest } from '../../components/TeamCrest';
-import { MenuRow, PanelSlice, SectionTitle } from '../../components/ui';
+import { MenuRow, PanelSlice, ListHeading } from '../../components/ui';
 import { describeOrigin } from '../../utils/countries';
 import { getTeamName } from '../../utils/names';
 
@@ -11,7 +11,7 @@ export function ResultSection({ title, trailing, items, renderItem }) {
   return (
     items.length > 0 && (
       <>
-        <SectionTitle title={title} trailing={trailing} />
+        <ListHeading title={title} trailing={trailing} />
         {items.map((item, index) => (
           <PanelSlice
             key={item.id ?? item}

@@ -5,8 +5,8 @@ import {
   MenuRow,
   ModalSheet,
   Panel,
-  SectionTitle,
-  Separator,
+  ListHeading,
+  RowDivider,
   ThemedText,
 } from '../../components/ui';
 import { config } from '../../config';
@@ -39,12 +39,12 @@ export function AboutSection() {
   const { t } = useTranslation('settings');
   return (
     <>
-      <SectionTitle title={t('about')} />
+      <ListHeading title={t('about')} />
       <Panel>
         <TopicRow topic="privacy" icon="shield-lock-outline" />
-        <Separator />
+        <RowDivider />
         <TopicRow topic="credits" icon="database-outline" />
-        <Separator />
+        <RowDivider />
         <MenuRow
           icon="information-outline"
           title={t('version')}

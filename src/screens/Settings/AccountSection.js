@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { PlusRow } from '../../components/PlusRow';
-import { MenuRow, Panel, Separator } from '../../components/ui';
+import { MenuRow, Panel, RowDivider } from '../../components/ui';
 import { UserAvatar } from '../../components/UserAvatar';
 import { selectUser } from '../../store/account/slice';
 
@@ -25,7 +25,7 @@ export function AccountSection() {
         leading={<UserAvatar user={user} />}
         onPress={() => navigation.navigate(user ? 'Account' : 'SignIn')}
       />
-      <Separator />
+      <RowDivider />
       <PlusRow />
     </Panel>
   );

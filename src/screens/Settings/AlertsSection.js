@@ -12,8 +12,8 @@ import {
   ActionButton,
   MenuRow,
   Panel,
-  SectionTitle,
-  Separator,
+  ListHeading,
+  RowDivider,
   ThemedText,
 } from '../../components/ui';
 import { selectUser } from '../../store/account/slice';
@@ -70,7 +70,7 @@ export function AlertsSection() {
 
   return (
     <View>
-      <SectionTitle title={t('settings.title')} />
+      <ListHeading title={t('settings.title')} />
       {isPermitted ? (
         <DeliveryNotice limitation={canReceivePushes ? null : 'noPush'} />
       ) : (
@@ -79,7 +79,7 @@ export function AlertsSection() {
       <Panel>
         {ALERT_TYPES.map((type, index) => (
           <Fragment key={type}>
-            {index > 0 && <Separator />}
+            {index > 0 && <RowDivider />}
             {renderSwitch(type)}
           </Fragment>
         ))}

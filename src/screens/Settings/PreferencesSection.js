@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { PlatformsSheet } from '../../components/PlatformsSheet';
-import { MenuRow, Panel, SectionTitle, Separator } from '../../components/ui';
+import { MenuRow, Panel, ListHeading, RowDivider } from '../../components/ui';
 import { getSportName } from '../../sports';
 import {
   selectOrderedSports,
@@ -43,7 +43,7 @@ export function PreferencesSection() {
 
   return (
     <>
-      <SectionTitle title={t('preferences')} />
+      <ListHeading title={t('preferences')} />
       <Panel>
         <ChoiceRow
           settingName="theme"
@@ -51,21 +51,21 @@ export function PreferencesSection() {
           title={t('theme')}
           options={themeOptions}
         />
-        <Separator />
+        <RowDivider />
         <ChoiceRow
           settingName="language"
           icon="translate"
           title={t('language')}
           options={languageOptions}
         />
-        <Separator />
+        <RowDivider />
         <ChoiceRow
           settingName="defaultSportId"
           icon="whistle-outline"
           title={t('defaultSport')}
           options={sportOptions}
         />
-        <Separator />
+        <RowDivider />
         <MenuRow
           icon="television"
           title={t('guide:myChannels')}

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { TeamCrest } from '../../components/TeamCrest';
 import { Glyph } from '../../components/ui';
 import { selectFavoriteTargets } from '../../store/records/selectors';
-import { createStylesHook, radii, spacing } from '../../theme';
+import { createStylesHook, corners, spacing } from '../../theme';
 
 const ROW_COUNT = 3;
 
@@ -48,7 +48,7 @@ const useStyles = createStylesHook(colors => ({
     width: 76,
     height: 124,
     padding: spacing.sm,
-    borderRadius: radii.panel,
+    borderRadius: corners.panel,
     borderWidth: 2,
     borderColor: colors.borderStrong,
     backgroundColor: colors.surface,
@@ -62,20 +62,20 @@ const useStyles = createStylesHook(colors => ({
     width: 20,
     height: 4,
     marginBottom: spacing.xs,
-    borderRadius: radii.pill,
+    borderRadius: corners.pill,
     backgroundColor: colors.borderStrong,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   line: {
     flex: 1,
     height: 6,
-    borderRadius: radii.pill,
+    borderRadius: corners.pill,
     backgroundColor: colors.borderStrong,
   },
   badge: {
     width: 52,
     height: 52,
-    borderRadius: radii.pill,
+    borderRadius: corners.pill,
     backgroundColor: colors.accent,
     alignItems: 'center',
     justifyContent: 'center',

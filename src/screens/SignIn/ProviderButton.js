@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { Glyph, ThemedText, Touchable } from '../../components/ui';
-import { createStylesHook, radii, spacing, useAppTheme } from '../../theme';
+import { createStylesHook, corners, spacing, useAppTheme } from '../../theme';
 
 // Apple's button is black on a light background and white on a dark one; Google's is outlined.
 const CONTENT_COLORS = { apple: 'background', google: 'text' };
@@ -41,7 +41,7 @@ export function ProviderButton({ provider, isBusy, disabled, onPress }) {
 const useStyles = createStylesHook(colors => ({
   button: {
     minHeight: 48,
-    borderRadius: radii.control,
+    borderRadius: corners.control,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -7,7 +7,7 @@ import {
   createStylesHook,
   getReadableColor,
   getTeamColors,
-  radii,
+  corners,
   spacing,
 } from '../../theme';
 import { describeOrigin } from '../../utils/countries';
@@ -56,7 +56,7 @@ const useStyles = createStylesHook(colors => ({
   },
   crest: {
     padding: 10,
-    borderRadius: radii.pill,
+    borderRadius: corners.pill,
     backgroundColor: colors.surface,
   },
   names: { flex: 1, gap: spacing.xs },

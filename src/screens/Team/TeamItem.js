@@ -6,7 +6,7 @@ import {
   MessageView,
   Panel,
   PanelSlice,
-  SectionTitle,
+  ListHeading,
   ThemedText,
 } from '../../components/ui';
 import { useCompetition, useEvent } from '../../store/entities/hooks';
@@ -19,7 +19,7 @@ function NextEventItem({ item }) {
   const event = useEvent(item.id);
   return (
     <>
-      <SectionTitle
+      <ListHeading
         title={t(isInPlay(event) ? 'liveEvent' : item.key)}
         trailing={
           <ThemedText variant="label" color="textSubdued">
@@ -60,7 +60,7 @@ function CompetitionItem({ item }) {
 
 function TitleItem({ item }) {
   const { t } = useTranslation('team');
-  return <SectionTitle title={t(item.key)} />;
+  return <ListHeading title={t(item.key)} />;
 }
 
 function EmptyItem() {

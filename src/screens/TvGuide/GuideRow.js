@@ -14,7 +14,7 @@ import {
   useTeam,
 } from '../../store/entities/hooks';
 import { spacing, useAppTheme } from '../../theme';
-import { formatTime } from '../../utils/dates';
+import { formatTimeOfDay } from '../../utils/dates';
 import {
   isInPlay,
   isOnAirPhase,
@@ -59,7 +59,7 @@ export function GuideRow({ eventId, broadcasts }) {
 
   const competitionName = getEventCompetitionName(event, competition, t);
   const time = event.isStartTimeConfirmed
-    ? formatTime(event.startAt)
+    ? formatTimeOfDay(event.startAt)
     : t('sports:phases.timeUnknown');
   const score =
     event.homeScore === null ? null : `${event.homeScore}-${event.awayScore}`;

@@ -6,7 +6,7 @@ import { useSelector } from 'react-redux';
 import { createDayBroadcastsQuery } from '../../api/events';
 import { AdSlot } from '../../components/AdSlot';
 import { DateStrip, useSelectedDate } from '../../components/DateStrip';
-import { LiveDot } from '../../components/LiveDot';
+import { InPlayMarker } from '../../components/InPlayMarker';
 import { QueryBanner } from '../../components/QueryBanner';
 import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
@@ -16,7 +16,7 @@ import {
   MessageView,
   ModalSheet,
   PanelSlice,
-  SectionTitle,
+  ListHeading,
 } from '../../components/ui';
 import { useServices } from '../../services/context';
 import { selectNow, selectToday } from '../../store/device/slice';
@@ -54,9 +54,9 @@ function GuideItem({ item }) {
   const { t } = useTranslation('guide');
   if (item.type === 'title') {
     return (
-      <SectionTitle
+      <ListHeading
         title={t(`sections.${item.key}`)}
-        leading={item.key === 'onAir' && <LiveDot />}
+        leading={item.key === 'onAir' && <InPlayMarker />}
       />
     );
   }

@@ -2,7 +2,7 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 import { shallowEqual } from 'react-redux';
-import { formatTime, MINUTE_MS } from '../../utils/dates';
+import { formatTimeOfDay, MINUTE_MS } from '../../utils/dates';
 import { getEventPhase } from '../../utils/eventPhase';
 import { getEventTitle } from '../../utils/names';
 import { selectNow } from '../device/slice';
@@ -94,7 +94,7 @@ export const selectReminders = createSelector(
       id: `reminder-${event.id}`,
       channelId: REMINDER_CHANNEL_ID,
       // The start time stays true even if the system delivers the reminder late.
-      title: `${formatTime(event.startAt)} · ${getEventTitle(event, teams[event.homeTeamId], teams[event.awayTeamId], t)}`,
+      title: `${formatTimeOfDay(event.startAt)} · ${getEventTitle(event, teams[event.homeTeamId], teams[event.awayTeamId], t)}`,
       body: [
         t('reminder.leadTime', { minutes: LEAD_TIME_MINUTES }),
         describeBroadcasts(event, channels, t),

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import sortBy from 'lodash/sortBy';
-import { SPORTS } from '../../sports';
+import { SPORT_DEFINITIONS } from '../../sports';
 import { selectCompetitions, selectTeams } from '../entities/selectors';
 import { KEEP_EQUAL_RESULT } from '../memoization';
 import { getFavoriteKey } from './favorites';
@@ -44,7 +44,9 @@ export const selectFavoriteTargets = createSelector(
 export const selectOrderedSports = createSelector(
   [state => state.settings.sportIds],
   sportIds =>
-    sortBy(SPORTS, sport =>
-      sportIds.includes(sport.id) ? sportIds.indexOf(sport.id) : SPORTS.length,
+    sortBy(SPORT_DEFINITIONS, sport =>
+      sportIds.includes(sport.id)
+        ? sportIds.indexOf(sport.id)
+        : SPORT_DEFINITIONS.length,
     ),
 );

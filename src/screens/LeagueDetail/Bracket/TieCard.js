@@ -5,7 +5,7 @@ import { TeamCrest } from '../../../components/TeamCrest';
 import { Glyph, ThemedText, Touchable } from '../../../components/ui';
 import { useTeam } from '../../../store/entities/hooks';
 import { selectEvents } from '../../../store/entities/selectors';
-import { createStylesHook, radii, spacing } from '../../../theme';
+import { createStylesHook, corners, spacing } from '../../../theme';
 import { isInPlay } from '../../../utils/eventPhase';
 import { getRoundName, getTeamName } from '../../../utils/names';
 import { formatLegs, formatScore } from './legs';
@@ -93,7 +93,7 @@ const useStyles = createStylesHook(colors => ({
   card: {
     paddingHorizontal: spacing.md,
     borderWidth: 1,
-    borderRadius: radii.panel,
+    borderRadius: corners.panel,
     borderColor: colors.border,
     backgroundColor: colors.surface,
     boxShadow: `0 3px 4px -3px ${colors.shadow}`,

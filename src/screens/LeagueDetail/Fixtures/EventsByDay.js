@@ -4,7 +4,7 @@ import { shallowEqual, useSelector } from 'react-redux';
 import { AdSlot } from '../../../components/AdSlot';
 import { EventRow } from '../../../components/EventRow';
 import { QueryList } from '../../../components/QueryList';
-import { PanelSlice, SectionTitle } from '../../../components/ui';
+import { PanelSlice, ListHeading } from '../../../components/ui';
 import { selectToday } from '../../../store/device/slice';
 import { selectEvents } from '../../../store/entities/selectors';
 import { formatDate, getEventDateKey } from '../../../utils/dates';
@@ -33,7 +33,7 @@ function DayTitle({ date }) {
   const today = useSelector(selectToday);
   const isThisYear = date.slice(0, 4) === today.slice(0, 4);
   return (
-    <SectionTitle
+    <ListHeading
       title={
         date === today
           ? t('today')

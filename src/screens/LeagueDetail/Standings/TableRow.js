@@ -19,7 +19,7 @@ const HEADER_TEXT = {
 };
 
 /** Hidden from screen readers, because each row names its own figures. */
-export function TableHeader({ firstTeamId, plan }) {
+export function StandingsHeader({ firstTeamId, plan }) {
   const { t } = useTranslation('leagues', { keyPrefix: 'standings' });
   const styles = useStyles();
   const isAthlete = useTeam(firstTeamId).kind === 'athlete';

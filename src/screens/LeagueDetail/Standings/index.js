@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { AdSlot } from '../../../components/AdSlot';
 import { QueryList } from '../../../components/QueryList';
-import { PanelSlice, SectionTitle } from '../../../components/ui';
+import { PanelSlice, ListHeading } from '../../../components/ui';
 import { markPanelEnds } from '../../../utils/listItems';
 import { NoMatches } from '../NoMatches';
 import { planTable } from './columns';
 import { TableFooter } from './TableFooter';
-import { TableHeader, TableRow } from './TableRow';
+import { StandingsHeader, TableRow } from './TableRow';
 
 /** A longer name, such as a conference's, is shown as the feed wrote it. */
 const MAX_GROUP_CODE_LENGTH = 2;
@@ -53,11 +53,11 @@ export function Standings({ query, columnKeys, showsForm }) {
 
   const renderItem = ({ item }) =>
     item.type === 'title' ? (
-      <SectionTitle title={getGroupTitle(item.groupName, t)} />
+      <ListHeading title={getGroupTitle(item.groupName, t)} />
     ) : (
       <PanelSlice isFirst={item.isFirst} isLast={item.isLast}>
         {item.type === 'header' && (
-          <TableHeader firstTeamId={item.teamId} plan={plan} />
+          <StandingsHeader firstTeamId={item.teamId} plan={plan} />
         )}
         {item.type === 'row' && <TableRow row={item.row} plan={plan} />}
         {item.type === 'footer' && <TableFooter rows={item.rows} />}

@@ -8,7 +8,7 @@ import {
 } from '../../../components/ui';
 import { useWatchLink } from '../../../components/useWatchLink';
 import { useChannel } from '../../../store/entities/hooks';
-import { createStylesHook, radii, spacing } from '../../../theme';
+import { createStylesHook, corners, spacing } from '../../../theme';
 import { isHttpsUrl } from '../../../utils/links';
 
 /** Only a confirmed channel with a link gets the accent button. An unconfirmed one is dashed. */
@@ -56,7 +56,7 @@ const useStyles = createStylesHook(colors => ({
   box: {
     minHeight: 48,
     padding: spacing.sm,
-    borderRadius: radii.control,
+    borderRadius: corners.control,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

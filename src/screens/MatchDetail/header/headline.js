@@ -3,7 +3,11 @@ import {
   joinStatusLabel,
 } from '../../../components/EventRow/statusLabel';
 import { getScore } from '../../../sports/results';
-import { formatDate, formatTime, getEventDateKey } from '../../../utils/dates';
+import {
+  formatDate,
+  formatTimeOfDay,
+  getEventDateKey,
+} from '../../../utils/dates';
 
 const TIMED_PHASES = ['upcoming', 'onAir', 'aired'];
 
@@ -33,7 +37,7 @@ export function getHeadline(match, t) {
   return {
     score: getScore(event),
     placeholder: TIMED_PHASES.includes(phase)
-      ? formatTime(event.startAt)
+      ? formatTimeOfDay(event.startAt)
       : t('match:versus'),
     status: formatStatus(match, t),
   };
@@ -42,7 +46,7 @@ export function getHeadline(match, t) {
 /** "17 Ocak 2027 Pazar · 19:00"; an unconfirmed time is never shown as a time. */
 export function formatStart(event, t) {
   const time = event.isStartTimeConfirmed
-    ? formatTime(event.startAt)
+    ? formatTimeOfDay(event.startAt)
     : t('sports:phases.timeUnknown');
   return `${formatDate(getEventDateKey(event), 'full', t)} · ${time}`;
 }

@@ -7,7 +7,7 @@ import {
   createStylesHook,
   getContrastRatio,
   getReadableColor,
-  radii,
+  corners,
   spacing,
 } from '../../../theme';
 import { pitchColors } from '../../../theme/pitchColors';
@@ -145,7 +145,7 @@ const useStyles = createStylesHook(colors => ({
     width: 92,
     height: 92,
     margin: -46,
-    borderRadius: radii.pill,
+    borderRadius: corners.pill,
   },
   box: { left: '25%', right: '25%', height: 70 },
   homeBox: { top: 0, borderTopWidth: 0 },
@@ -158,7 +158,7 @@ const useStyles = createStylesHook(colors => ({
   disc: {
     width: DISC_SIZE,
     height: DISC_SIZE,
-    borderRadius: radii.pill,
+    borderRadius: corners.pill,
     borderWidth: 1,
     borderColor: pitchColors.playerOutline,
     alignItems: 'center',
@@ -170,7 +170,7 @@ const useStyles = createStylesHook(colors => ({
     left: DISC_SIZE - 10,
     paddingHorizontal: 3,
     paddingVertical: 2,
-    borderRadius: radii.chip,
+    borderRadius: corners.chip,
     flexWrap: 'nowrap',
     backgroundColor: colors.surface,
   },

@@ -7,7 +7,7 @@ import { useTeam } from '../../../store/entities/hooks';
 import {
   createStylesHook,
   getTeamColors,
-  radii,
+  corners,
   spacing,
 } from '../../../theme';
 import { getTeamName } from '../../../utils/names';
@@ -112,7 +112,7 @@ const useStyles = createStylesHook(colors => ({
     width: 4,
     height: 28,
     marginHorizontal: spacing.sm,
-    borderRadius: radii.pill,
+    borderRadius: corners.pill,
   },
   names: { flex: 1, paddingRight: spacing.sm },
   points: { minWidth: 34 },

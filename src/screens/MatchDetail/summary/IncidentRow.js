@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { ThemedText } from '../../../components/ui';
 import { formatMinute } from '../../../sports/clocks';
 import { formatScore } from '../../../sports/results';
-import { createStylesHook, radii, spacing } from '../../../theme';
+import { createStylesHook, corners, spacing } from '../../../theme';
 import { getTeamName, translateKey } from '../../../utils/names';
 import { IncidentIcon } from '../IncidentIcon';
 import { getDisplaySide } from './timelineGroups';
@@ -114,7 +114,7 @@ const useStyles = createStylesHook(colors => ({
   score: {
     paddingHorizontal: 7,
     paddingVertical: 2,
-    borderRadius: radii.chip,
+    borderRadius: corners.chip,
     backgroundColor: colors.surfaceRaised,
   },
   texts: { flex: 1 },

@@ -3,7 +3,7 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual, useSelector } from 'react-redux';
 import { EventRow } from '../../../components/EventRow';
-import { Separator } from '../../../components/ui';
+import { RowDivider } from '../../../components/ui';
 import { getOutcome } from '../../../sports/results';
 import { selectEvents } from '../../../store/entities/selectors';
 import { getTeamName } from '../../../utils/names';
@@ -33,7 +33,7 @@ export function Meetings({ match }) {
     <FigurePanel title={t('meetings')} figures={figures.filter(Boolean)}>
       {detail.meetingIds.map(id => (
         <Fragment key={id}>
-          <Separator />
+          <RowDivider />
           <EventRow
             eventId={id}
             showsDate

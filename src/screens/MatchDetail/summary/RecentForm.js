@@ -11,7 +11,12 @@ import {
   SIDES,
 } from '../../../sports/results';
 import { useEvent, useTeam } from '../../../store/entities/hooks';
-import { createStylesHook, radii, spacing, useAppTheme } from '../../../theme';
+import {
+  createStylesHook,
+  corners,
+  spacing,
+  useAppTheme,
+} from '../../../theme';
 import { getTeamName } from '../../../utils/names';
 import { PanelHeading } from '../PanelHeading';
 
@@ -99,7 +104,7 @@ const useStyles = createStylesHook(colors => ({
   badge: {
     width: 20,
     height: 20,
-    borderRadius: radii.chip - 2,
+    borderRadius: corners.chip - 2,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -68,7 +68,7 @@ function PlayerCell({ player, match }) {
   );
 }
 
-function PlayerList({ title, players, match }) {
+function LineupColumns({ title, players, match }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -103,7 +103,7 @@ function PlayerList({ title, players, match }) {
   );
 }
 
-export function LineupsTab({ match }) {
+export function EventLineups({ match }) {
   const { t } = useTranslation('match');
   const { detail, sport } = match;
   const [starters, bench] = partition(detail.lineups, 'starter');
@@ -117,14 +117,18 @@ export function LineupsTab({ match }) {
         <Pitch match={match} homeLines={homeLines} awayLines={awayLines} />
       )}
       {starters.length > 0 && (
-        <PlayerList
+        <LineupColumns
           title={t('lineups.starters', { size })}
           players={starters}
           match={match}
         />
       )}
       {bench.length > 0 && (
-        <PlayerList title={t('lineups.bench')} players={bench} match={match} />
+        <LineupColumns
+          title={t('lineups.bench')}
+          players={bench}
+          match={match}
+        />
       )}
     </>
   );

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { createStylesHook, radii } from '../theme';
+import { createStylesHook, corners } from '../theme';
 
-export function LiveDot() {
+export function InPlayMarker() {
   return <View style={useStyles().dot} />;
 }
 
@@ -9,7 +9,7 @@ const useStyles = createStylesHook(colors => ({
   dot: {
     width: 7,
     height: 7,
-    borderRadius: radii.pill,
+    borderRadius: corners.pill,
     backgroundColor: colors.live,
   },
 }));

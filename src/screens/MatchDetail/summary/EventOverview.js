@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { MessageView } from '../../../components/ui';
-import { KeyStats } from '../StatsTab';
+import { KeyStats } from '../EventStats';
 import { hasSides } from '../useMatch';
 import { Classification } from './Classification';
 import { Countdown } from './Countdown';
@@ -65,7 +65,7 @@ function getEmptyKey({ event }) {
   return event.isScheduleOnly ? 'scheduleOnly' : 'pending';
 }
 
-export function SummaryTab({ match, onSelectTab }) {
+export function EventOverview({ match, onSelectTab }) {
   const { t } = useTranslation('match');
   const keys = [
     'countdown',

@@ -39,7 +39,7 @@ function ShareBar({ stat, side }) {
   );
 }
 
-function StatRow({ stat, teams }) {
+function PairedBars({ stat, teams }) {
   const { t } = useTranslation();
   const name = translateKey('sports:stats', stat.key, t);
   const values = SIDES.map(
@@ -76,11 +76,11 @@ function StatRow({ stat, teams }) {
   );
 }
 
-export function StatsTab({ match, maxRowCount }) {
+export function EventStats({ match, maxRowCount }) {
   return (
     <Panel style={styles.panel}>
       {match.detail.stats.slice(0, maxRowCount).map((stat, index) => (
-        <StatRow key={index} stat={stat} teams={match.teams} />
+        <PairedBars key={index} stat={stat} teams={match.teams} />
       ))}
     </Panel>
   );
@@ -88,7 +88,7 @@ export function StatsTab({ match, maxRowCount }) {
 
 /** The first statistics in the feed's order, for the Summary. */
 export function KeyStats({ match }) {
-  return <StatsTab match={match} maxRowCount={KEY_STAT_COUNT} />;
+  return <EventStats match={match} maxRowCount={KEY_STAT_COUNT} />;
 }
 
 const styles = StyleSheet.create({

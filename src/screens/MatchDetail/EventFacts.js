@@ -43,7 +43,7 @@ function listFacts({ event, detail, sport }, t) {
   ].filter(fact => fact.value);
 }
 
-export function InfoTab({ match }) {
+export function EventFacts({ match }) {
   const { t } = useTranslation('match');
   const navigation = useNavigation();
   const { broadcasts, hasNoBroadcast, competitionId, seasonId } = match.event;

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { GUTTER, spacing } from '../../theme';
 import { ThemedText } from './ThemedText';
 
-export function SectionTitle({ title, leading, trailing }) {
+export function ListHeading({ title, leading, trailing }) {
   return (
     <View style={styles.row}>
       {leading}

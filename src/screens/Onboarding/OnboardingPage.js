@@ -4,7 +4,7 @@ import { ThemedText } from '../../components/ui';
 import { GUTTER, spacing } from '../../theme';
 
 /** `name` is the translation group that has the step's `title` and `hint`. */
-export function StepLayout({ name, children }) {
+export function OnboardingPage({ name, children }) {
   const { t } = useTranslation('onboarding');
   return (
     <ScrollView

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { ScoreHighlight } from '../../../components/EventRow/ScoreHighlight';
 import { describeWinner } from '../../../components/EventRow/statusLabel';
-import { LiveDot } from '../../../components/LiveDot';
+import { InPlayMarker } from '../../../components/InPlayMarker';
 import { TeamCrest } from '../../../components/TeamCrest';
 import {
   Glyph,
@@ -14,8 +14,8 @@ import {
 } from '../../../components/ui';
 import { formatScore } from '../../../sports/results';
 import { selectEvents } from '../../../store/entities/selectors';
-import { createStylesHook, GUTTER, radii, spacing } from '../../../theme';
-import { formatTime } from '../../../utils/dates';
+import { createStylesHook, GUTTER, corners, spacing } from '../../../theme';
+import { formatTimeOfDay } from '../../../utils/dates';
 import { isWatchablePhase } from '../../../utils/eventPhase';
 import { getTeamName, translateKey } from '../../../utils/names';
 import { hasSides, isLive } from '../useMatch';
@@ -33,12 +33,12 @@ function getScoreStyle(text, styles) {
   return text.length <= 5 ? styles.mediumScore : styles.longScore;
 }
 
-function StatusPill({ match, text }) {
+function PhaseBadge({ match, text }) {
   const styles = useStyles();
   return (
     <View style={[styles.pill, isLive(match) && styles.livePill]}>
       <View style={[styles.pillContent, isLive(match) && styles.liveContent]}>
-        {match.phase === 'live' && <LiveDot />}
+        {match.phase === 'live' && <InPlayMarker />}
         <ThemedText
           variant="labelStrong"
           color={isLive(match) ? 'live' : 'text'}
@@ -106,7 +106,7 @@ function SidesHeadline({ match }) {
               {text}
             </ThemedText>
           </View>
-          <StatusPill match={match} text={status} />
+          <PhaseBadge match={match} text={status} />
         </View>
         <TeamLink team={teams.away} />
       </View>
@@ -134,11 +134,11 @@ function SessionHeadline({ match }) {
           {translateKey('sports:sessions', event.sessionType, t)}
         </ThemedText>
       )}
-      <StatusPill
+      <PhaseBadge
         match={match}
         text={
           phase === 'upcoming'
-            ? `${status} · ${formatTime(event.startAt)}`
+            ? `${status} · ${formatTimeOfDay(event.startAt)}`
             : status
         }
       />
@@ -146,7 +146,7 @@ function SessionHeadline({ match }) {
   );
 }
 
-export function Scoreboard({ match }) {
+export function ScoreSummary({ match }) {
   return (
     <View style={useStyles().scoreboard}>
       {hasSides(match) ? (
@@ -180,7 +180,7 @@ const useStyles = createStylesHook(colors => ({
   session: { alignItems: 'center', gap: spacing.xs },
   pill: {
     maxWidth: '100%',
-    borderRadius: radii.control,
+    borderRadius: corners.control,
     overflow: 'hidden',
     backgroundColor: colors.surfaceRaised,
   },
