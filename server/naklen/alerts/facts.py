@@ -42,6 +42,8 @@ class AlertFacts(Schema):
     side: Side | None = None
     incident: Incident | None = None
     period: int | None = None
+    # The match clock when a goal or a cancellation was reported.
+    minute: int | None = None
 
 
 @dataclass(frozen=True)

@@ -68,7 +68,9 @@ def detect_cancellations(
         goals = [goal for goal in before.incidents if get_scoring_side(goal) == side]
         goal = next((goal for goal in reversed(goals) if goal.id not in standing_ids), None)
         key = f"{side}:{goal.id}" if goal else f"revision-{revision}:{side}"
-        facts = AlertFacts(score=convert_tally(remaining), side=side, incident=goal)
+        facts = AlertFacts(
+            score=convert_tally(remaining), side=side, incident=goal, minute=after.minute
+        )
         alerts.append(DetectedAlert(AlertType.GOAL_CANCELLED, key, facts))
     return alerts
 
@@ -105,9 +107,11 @@ def detect_goals(
     for side, goal in list_goals_between(after, dict(tally), target):
         if (side, goal.id) not in known_goals:
             tally[side] = getattr(goal.score, side)
-            facts = AlertFacts(score=convert_tally(tally), side=side, incident=goal)
+            facts = AlertFacts(
+                score=convert_tally(tally), side=side, incident=goal, minute=after.minute
+            )
             alerts.append(DetectedAlert(AlertType.GOAL, f"{side}:{goal.id}", facts))
     for index, (scoring_side, score) in enumerate(list_score_steps(sport_id, tally, target)):
-        facts = AlertFacts(score=convert_tally(score), side=scoring_side)
+        facts = AlertFacts(score=convert_tally(score), side=scoring_side, minute=after.minute)
         alerts.append(DetectedAlert(AlertType.GOAL, f"revision-{revision}:{index}", facts))
     return alerts

@@ -1,6 +1,7 @@
 """Writes alerts in the ingestion's transaction, so a stored goal always has its alert."""
 
-from collections.abc import Sequence
+from collections import defaultdict
+from collections.abc import Collection, Sequence
 from datetime import timedelta
 
 from sqlalchemy import delete, select
@@ -8,9 +9,11 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from naklen.alerts.detection import detect_alerts
-from naklen.alerts.enqueueing import enqueue_after_commit
-from naklen.alerts.facts import MAX_ALERT_AGE
+from naklen.alerts.enqueueing import record_new_alerts
+from naklen.alerts.enums import AlertType
+from naklen.alerts.facts import MAX_ALERT_AGE, AlertFacts, DetectedAlert
 from naklen.alerts.models import Alert, AlertCheckpoint
+from naklen.alerts.repeats import assign_repeat_key
 from naklen.core.clock import get_current_time
 from naklen.core.database import JsonObject, match_any
 from naklen.events.changes import EventChange
@@ -29,6 +32,24 @@ def is_live_change(change: EventChange) -> bool:
     return event.status in IN_PLAY_STATUSES
 
 
+def load_goal_histories(
+    session: Session, event_ids: Collection[str]
+) -> defaultdict[str, list[DetectedAlert]]:
+    """Return the goals and cancellations of those events that have a cancellation."""
+    cancelled_ids = select(Alert.event_id).where(
+        match_any(Alert.event_id, event_ids), Alert.type == AlertType.GOAL_CANCELLED
+    )
+    query = select(Alert).where(
+        Alert.event_id.in_(cancelled_ids),
+        Alert.type.in_((AlertType.GOAL, AlertType.GOAL_CANCELLED)),
+    )
+    histories = defaultdict(list)
+    for alert in session.scalars(query.order_by(Alert.id)):
+        facts = AlertFacts.model_validate(alert.facts)
+        histories[alert.event_id].append(DetectedAlert(alert.type, alert.key, facts))
+    return histories
+
+
 def record_alerts(session: Session, changes: Sequence[EventChange]) -> None:
     """Write the alerts that `changes` cause, in the ingestion's transaction."""
     live_changes = {change.event.id: change for change in changes if is_live_change(change)}
@@ -37,6 +58,7 @@ def record_alerts(session: Session, changes: Sequence[EventChange]) -> None:
     now = get_current_time()
     query = select(AlertCheckpoint).where(match_any(AlertCheckpoint.event_id, live_changes))
     checkpoints = {checkpoint.event_id: checkpoint for checkpoint in session.scalars(query)}
+    histories = load_goal_histories(session, live_changes)
     rows: list[JsonObject] = []
     for event_id, change in live_changes.items():
         detection = detect_alerts(change, checkpoints.get(event_id), now)
@@ -51,7 +73,7 @@ def record_alerts(session: Session, changes: Sequence[EventChange]) -> None:
             {
                 "event_id": event_id,
                 "type": alert.type,
-                "key": alert.key,
+                "key": assign_repeat_key(alert, histories[event_id]).key,
                 "facts": alert.facts.model_dump(mode="json", exclude_defaults=True),
                 "occurred_at": change.event.updated_at,
             }
@@ -59,7 +81,7 @@ def record_alerts(session: Session, changes: Sequence[EventChange]) -> None:
         )
     if rows:
         statement = insert(Alert).on_conflict_do_nothing().returning(Alert.event_id)
-        enqueue_after_commit(session, set(session.scalars(statement, rows)))
+        record_new_alerts(session, session.scalars(statement, rows).all())
 
 
 def purge_outbox(session: Session) -> None:

@@ -1,6 +1,6 @@
-"""The declarative base, the engine and post-commit callbacks."""
+"""The declarative base, the engine and query helpers."""
 
-from collections.abc import Callable, Collection
+from collections.abc import Collection
 from datetime import datetime
 from enum import StrEnum
 from typing import Any, ClassVar, TypeVar
@@ -16,7 +16,6 @@ from sqlalchemy import (
     Text,
     any_,
     create_engine,
-    event,
     literal,
     make_url,
 )
@@ -78,11 +77,6 @@ def create_database_engine(database_url: str) -> Engine:
         hide_parameters=True,
         connect_args=CONNECTION_OPTIONS,
     )
-
-
-def run_after_commit(session: Session, callback: Callable[[], object]) -> None:
-    """Call `callback` once the session's transaction has committed."""
-    event.listen(session, "after_commit", lambda _session: callback(), once=True)
 
 
 def match_any(column: SQLColumnExpression[Any], values: Collection[str]) -> ColumnElement[bool]:

@@ -10,6 +10,7 @@ from naklen.alerts.outbox import purge_outbox
 from naklen.alerts.sender import GatewayError
 from naklen.core.clock import get_current_time
 from naklen.core.services import create_services
+from naklen.core.task_queue import create_task_queue
 from naklen.ingestion.feed import FeedDocument
 from naklen.ingestion.service import ingest_feed
 from tests.alerts.factories import RecordingSender, count_rows, create_live_record, register_device
@@ -87,7 +88,7 @@ def offline_settings(settings):
 
 def test_enqueueing_without_redis_logs_and_returns(offline_settings):
     with capture_logs() as logs:
-        enqueue_deliveries(offline_settings, ["event"])
+        enqueue_deliveries(create_task_queue(offline_settings), ["event"])
 
     assert [log["event"] for log in logs] == ["alerts_not_enqueued"]
 

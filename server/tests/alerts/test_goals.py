@@ -17,7 +17,39 @@ def create_update(home_score, away_score, *incidents, **fields):
     return create_live_record(home_score, away_score, incidents=list(incidents), **fields)
 
 
+CANCELLED_GOAL = [
+    create_update(0, 0, minute=1),
+    create_update(1, 0, FIRST, minute=12),
+    create_update(0, 0, minute=14),
+]
+REINSTATED_GOAL = [*CANCELLED_GOAL, create_update(1, 0, FIRST, minute=15)]
+
 CASES = {
+    "a goal reinstated under its id alerts again, once": (
+        [*REINSTATED_GOAL, create_update(1, 0, FIRST, minute=16)],
+        [FIRST_TEXT, FIRST_CANCELLED_TEXT, FIRST_TEXT],
+    ),
+    "a reinstated goal can be cancelled again": (
+        [*REINSTATED_GOAL, create_update(0, 0, minute=16)],
+        [FIRST_TEXT, FIRST_CANCELLED_TEXT] * 2,
+    ),
+    "a goal cancelled through the score alone alerts when reinstated": (
+        [
+            create_update(1, 0, FIRST),
+            create_update(0, 0, FIRST),
+            create_update(0, 0),
+            create_update(1, 0, FIRST),
+        ],
+        [FIRST_TEXT, ("0-0", "Gol iptal · Galatasaray"), FIRST_TEXT],
+    ),
+    "replaying a cancelled goal sends nothing": (
+        CANCELLED_GOAL * 2,
+        [FIRST_TEXT, FIRST_CANCELLED_TEXT],
+    ),
+    "replaying a reinstated goal sends nothing": (
+        REINSTATED_GOAL * 2,
+        [FIRST_TEXT, FIRST_CANCELLED_TEXT, FIRST_TEXT],
+    ),
     "a cancelled goal and a new one give goal, cancellation, goal": (
         [create_update(1, 0, FIRST), create_update(0, 0), create_update(1, 0, SECOND)],
         [FIRST_TEXT, FIRST_CANCELLED_TEXT, ("1-0", "Gol! 15' Demir")],
