@@ -8,7 +8,11 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from naklen.broadcasts.listings import candidates, matcher
-from naklen.broadcasts.listings.candidate_index import CandidateIndex, is_same_competition
+from naklen.broadcasts.listings.candidate_index import (
+    CandidateIndex,
+    has_format_conflict,
+    is_same_competition,
+)
 from naklen.broadcasts.listings.candidates import MAX_DAY_DISTANCE, Candidate
 from naklen.broadcasts.listings.competitions import CompetitionDirectory
 from naklen.broadcasts.listings.teams import TeamDirectory
@@ -81,6 +85,8 @@ def is_adoptable(listed: Candidate, supplied: Candidate) -> bool:
     """Whether two nearby events with the same sides, or the same title, are one event."""
     if not listed.sides:
         return matcher.is_within(supplied, listed.start_at, matcher.KICKOFF_TOLERANCE)
+    if has_format_conflict(listed.subject, supplied.subject):
+        return False
     if is_near(supplied, listed.start_at):
         return True
     if not supplied.is_start_time_confirmed:

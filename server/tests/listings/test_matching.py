@@ -19,6 +19,9 @@ VOLLEYBALL_RECORD = create_record(id="volleyball", competition="sultanlar-ligi")
         ("Galatasaray", "Fenerbahçe", "GALATASARAY-FENERBAHCE (Canlı)"),
         ("Galatasaray", "Fenerbahçe", "GS - FB"),
         ("Konyaspor", "Kasımpaşa", "Yeni Sponsor Konyaspor - Kasımpaşa A.Ş."),
+        ("Galatasaray", "Fenerbahçe", "Galatasaray / Fenerbahçe"),
+        ("Gaziantep FK", "Kasımpaşa", "G.Antep - K.Paşa"),
+        ("Venezia", "Genoa", "Venedik - Cenova"),
         ("Osasuna", "Racing Santander", "Osasuna - Racing Club"),
     ],
 )
@@ -75,12 +78,49 @@ def test_other_pairing_goes_to_review(client, ingest, home, away, title, expecte
         {"match": "Galatasaray U19 - Fenerbahçe U19"},
         {"competition": "U19 Elit A Ligi"},
         {"match": "Galatasaray (K) - Fenerbahçe (K)"},
+        {"match": "(K) Galatasaray - Fenerbahçe"},
+        {"match": "Galatasaray WFC - Fenerbahçe Ladies"},
+        {"match": "Galatasaray 19 Yaş Altı - Fenerbahçe 19 Yaş Altı"},
+        {"match": "Galatasaray Efsaneler - Fenerbahçe Efsaneler"},
+        {"match": "Galatasaray 2 - Fenerbahçe A2"},
+        {"sport": "Kadın Futbol"},
+        {"sport": "Futbol U19"},
         {"sport": "Basketbol"},
+        {"sport": "", "competition": "Hentbol Erkekler 2. Ligi"},
+        {"sport": "", "match": "Galatasaray - Fenerbahçe (Basketbol)"},
     ],
 )
 def test_other_squad_of_the_same_clubs_gets_its_own_event(client, ingest, cells):
     ingest(create_record())
     assert get_outcomes(import_rows(client, create_row(**cells))) == ["created"]
+
+
+@pytest.mark.parametrize("start_at", [f"{MATCH_DATE}T16:00:00Z", "2027-01-14"])
+@pytest.mark.parametrize(
+    "cells",
+    [
+        {"competition": "Ziraat Türkiye Kupası"},
+        {"competition": "Yeni Sponsor Kupası"},
+        {"match": "Galatasaray - Fenerbahçe (Hazırlık)"},
+    ],
+)
+def test_cup_tie_or_friendly_near_a_league_fixture_goes_to_review(client, ingest, start_at, cells):
+    ingest(create_record(startAt=start_at))
+    import_rows(client, create_row(**cells))
+    assert get_review_reasons(client) == ["competition_mismatch"]
+
+
+def test_same_clubs_in_an_unsupported_sport_are_rejected(client, ingest):
+    ingest(create_record())
+    report = import_rows(client, create_row(sport="", competition="Sutopu Ligi"))
+    assert get_outcomes(report) == ["rejected"]
+
+
+@pytest.mark.parametrize("channel", ["beIN SPORTS 1+TRT Spor", "beIN 1 (şifreli), TRT Spor canlı"])
+def test_channel_cell_with_a_plus_or_a_remark_keeps_both_channels(client, ingest, channel):
+    ingest(create_record())
+    import_rows(client, create_row(channel=channel))
+    assert sorted(get_only_channels(client)) == ["bein-sports-1", "trt-spor"]
 
 
 def test_confirmed_listing_replaces_the_rights_rule(client, ingest):

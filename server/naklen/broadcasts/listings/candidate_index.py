@@ -18,7 +18,7 @@ from naklen.catalog.sports import SportId
 from naklen.core.text import fold_text
 from naklen.events.enums import EventStatus
 
-PREFIX_LENGTH = 4
+AFFIX_LENGTH = 4
 # A word that more names share identifies none of them, and comparing them all is quadratic.
 MAX_NAMES_PER_WORD = 25
 BUCKET_SECONDS = (MAX_DAY_DISTANCE + 1) * 24 * 3600
@@ -37,7 +37,9 @@ def get_bucket(moment: datetime) -> int:
 @lru_cache(maxsize=65_536)
 def get_word_keys(name: TeamName) -> frozenset[str]:
     words = [word for word in name.words if not is_generic_word(word)]
-    return frozenset({*words, *(word[:PREFIX_LENGTH] for word in words)})
+    prefixes = (word[:AFFIX_LENGTH] for word in words)
+    suffixes = (f"-{word[-AFFIX_LENGTH:]}" for word in words)
+    return frozenset({*words, *prefixes, *suffixes})
 
 
 def is_compatible(first: Subject, second: Subject) -> bool:
@@ -47,8 +49,15 @@ def is_compatible(first: Subject, second: Subject) -> bool:
     )
 
 
+def has_format_conflict(first: Subject, second: Subject) -> bool:
+    """Whether one subject is a league match and the other a cup tie or a friendly."""
+    return {first.is_league_match, second.is_league_match} == {True, False}
+
+
 def is_same_competition(first: Subject, second: Subject) -> bool:
     """Whether the competitions agree, where both subjects name one."""
+    if has_format_conflict(first, second):
+        return False
     if first.competition_id and second.competition_id:
         return first.competition_id == second.competition_id
     if first.competition_name and second.competition_name:

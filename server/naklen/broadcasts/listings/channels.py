@@ -12,9 +12,9 @@ from naklen.core.text import fold_text
 NO_BROADCAST_LABEL = "Yayın Yok"
 NO_BROADCAST_KEYS = ("yayin yok", "yayinlanmayacak", "yok", "no broadcast")
 # A comma between digits belongs to the name, as in "TV8,5".
-SEPARATOR_PATTERN = re.compile(r"[/;|\n]|(?<!\d),|,(?! ?\d)|\s(?:ve|and|&|\+|-)\s+(?=\w)")
-# Picture quality, and the country suffix of an XMLTV channel id.
-IGNORED_WORDS = frozenset({"hd", "fhd", "uhd", "sd", "4k", "tr"})
+SEPARATOR_PATTERN = re.compile(r"[/;|\n]|(?<!\d),|,(?! ?\d)|(?<=\d)\+|\s(?:ve|and|&|\+|-)\s+(?=\w)")
+# Picture quality, an operator's remark, and the country suffix of an XMLTV channel id.
+IGNORED_WORDS = frozenset({"hd", "fhd", "uhd", "sd", "4k", "canli", "sifreli", "sifresiz", "tr"})
 
 
 @lru_cache(maxsize=4096)

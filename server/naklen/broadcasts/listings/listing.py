@@ -5,11 +5,11 @@ import re
 from dataclasses import dataclass
 from datetime import datetime
 
-from naklen.broadcasts.listings.markers import find_gender, has_junior_marker
+from naklen.broadcasts.listings.markers import find_gender, has_junior_marker, has_non_league_marker
 from naklen.broadcasts.listings.names import TeamName, parse_team_name
 from naklen.broadcasts.models import BroadcastSource
 from naklen.broadcasts.storage import BroadcastInput
-from naklen.catalog.enums import Gender
+from naklen.catalog.enums import CompetitionType, Gender
 from naklen.catalog.models import Competition
 from naklen.catalog.sports import SPORTS, SportId
 from naklen.core.text import fold_text
@@ -20,6 +20,7 @@ SIDE_SEPARATORS = (
     re.compile(r"\s[-‐‑−]+\s|\s?[–—]\s?"),
     re.compile(r"\s(?:vs?\.?|x)\s", re.IGNORECASE),
     re.compile(r"(?<!\bsaint)(?<!\bal)\s?-\s?", re.IGNORECASE),
+    re.compile(r"\s/\s"),
 )
 LIVE_LABEL_PATTERN = re.compile(
     r"[(\[]\s*(canl[iı]|naklen|live)\s*[)\]]|^(canl[iı]|naklen)\b\W*|\W*\b(canl[iı]|naklen)$",
@@ -36,6 +37,8 @@ class Subject:
     competition_id: str | None
     # The competition as the source spells it, which the catalog may not know.
     competition_name: str | None
+    # None if neither the catalog nor the text tells a league match from a cup tie.
+    is_league_match: bool | None
     gender: Gender | None
     side_texts: tuple[str, ...]
     side_names: tuple[TeamName, ...]
@@ -77,14 +80,24 @@ def get_fallback_competition_id(sport_id: SportId) -> str:
     return FALLBACK_COMPETITION_PREFIX + sport_id.replace("_", "-")
 
 
+def classify_league_match(competition: Competition | None, text: str) -> bool | None:
+    if competition:
+        return competition.type == CompetitionType.LEAGUE
+    return False if has_non_league_marker(text) else None
+
+
 def create_subject(
     title: str,
     sport_id: SportId | None,
     competition: Competition | None,
     competition_name: str | None = None,
     side_texts: tuple[str, ...] = (),
+    sport_name: str = "",
 ) -> Subject:
-    """Interpret `title`, which also gives the sides unless `side_texts` does."""
+    """Interpret `title`, which also gives the sides unless `side_texts` does.
+
+    `sport_name` may carry a marker, as in "Kadın Futbol".
+    """
     title = LIVE_LABEL_PATTERN.sub("", title).strip() or title
     if competition and competition.id.startswith(FALLBACK_COMPETITION_PREFIX):
         sport_id, competition = competition.sport_id, None
@@ -93,14 +106,16 @@ def create_subject(
         side_texts = split_sides(title)
     context = competition.name if competition else competition_name or ""
     side_names = tuple(map(parse_team_name, side_texts))
-    if has_junior_marker(context):
+    if has_junior_marker(context) or has_junior_marker(sport_name):
         side_names = tuple(name._replace(is_junior=True) for name in side_names)
-    gender = find_gender(*side_texts, context) or (competition.gender if competition else None)
+    marked_gender = find_gender(*side_texts, context, sport_name)
+    gender = marked_gender or (competition.gender if competition else None)
     return Subject(
         title=title,
         sport_id=sport_id,
         competition_id=competition.id if competition else None,
         competition_name=competition_name,
+        is_league_match=classify_league_match(competition, f"{title} {context}"),
         # One tournament or fight card holds both genders.
         gender=None if sport_id and SPORTS[sport_id].is_individual else gender,
         side_texts=side_texts,

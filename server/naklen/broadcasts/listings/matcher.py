@@ -7,6 +7,7 @@ from naklen.broadcasts.listings.candidate_index import (
     IN_ORDER,
     REVERSED,
     CandidateIndex,
+    has_format_conflict,
     is_same_competition,
 )
 from naklen.broadcasts.listings.candidates import MAX_DAY_DISTANCE, Candidate, get_local_date
@@ -82,6 +83,15 @@ def select_on_time(listing: Listing, candidates: list[Candidate]) -> list[Candid
     return on_time
 
 
+def is_other_competition(listing: Listing, candidate: Candidate) -> bool:
+    """Whether a row contradicts the fixture's format. A guide's categories are too unreliable."""
+    return (
+        listing.source == BroadcastSource.OPERATOR
+        and not candidate.is_schedule_only
+        and has_format_conflict(listing.subject, candidate.subject)
+    )
+
+
 def select_unconfirmed(listing: Listing, candidates: list[Candidate]) -> Candidate | None:
     """Return the event whose kick-off `listing` may set: the only one of its pair nearby."""
     if listing.source != BroadcastSource.OPERATOR or len(candidates) != 1:
@@ -113,7 +123,9 @@ def find_review_reason(
             and candidate in claimed
             and not (subject.side_names and is_within(candidate, start_at, CONFLICT_WINDOW))
         )
-        if not is_same_competition(subject, candidate.subject) and subject.competition_id:
+        if is_other_competition(listing, candidate) or (
+            subject.competition_id and not is_same_competition(subject, candidate.subject)
+        ):
             return ReviewReason.COMPETITION_MISMATCH, candidate
         if not is_other_event:
             return ReviewReason.TIME_MISMATCH, candidate

@@ -10,6 +10,7 @@ from naklen.broadcasts.listings.markers import GENDER_WORDS, has_junior_marker, 
 
 MIN_WORD_SIMILARITY = 87
 MAX_ABBREVIATION_LENGTH = 4
+MIN_ENDING_LENGTH = 4
 
 # Legal forms and particles: their presence does not distinguish one club from another.
 IGNORED_WORD_PATTERN = re.compile(
@@ -24,9 +25,29 @@ GENERIC_WORD_PATTERN = re.compile(
 )
 # Words that tell two clubs of one city apart, so they are never a sponsor.
 DISTINGUISHING_WORDS = frozenset({"demir", "genclik", "gucu", "idman", "idmanyurdu"})
-SYNONYMS = {"utd": "united", "st": "saint", "klj": "koleji"}
+TURKISH_EXONYMS = {
+    "atina": "athens",
+    "barselona": "barcelona",
+    "belgrad": "belgrade",
+    "benfika": "benfica",
+    "bolonya": "bologna",
+    "bukres": "bucuresti",
+    "cenova": "genoa",
+    "kopenhag": "copenhagen",
+    "marsilya": "marseille",
+    "mayorka": "mallorca",
+    "monako": "monaco",
+    "munih": "munchen",
+    "sevilya": "sevilla",
+    "strazburg": "strasbourg",
+    "valensiya": "valencia",
+    "varsova": "warszawa",
+    "venedik": "venezia",
+    "viyana": "wien",
+}
+SYNONYMS = {"utd": "united", "st": "saint", "klj": "koleji"} | TURKISH_EXONYMS
 GENDER_LETTERS = ("k", "e", "w")
-RESERVE_SUFFIXES = ("b", "ii")
+RESERVE_SUFFIXES = ("b", "ii", "2")
 
 
 class TeamName(NamedTuple):
@@ -64,6 +85,8 @@ def is_similar_name(first: TeamName, second: TeamName) -> bool:
         "".join(first.words) == "".join(second.words)
         or is_contained(first.words, second.words)
         or is_contained(second.words, first.words)
+        or is_contraction(first.words, second.words)
+        or is_contraction(second.words, first.words)
     )
 
 
@@ -89,6 +112,19 @@ def is_contained(words: tuple[str, ...], other_words: tuple[str, ...]) -> bool:
         and all(is_abbreviation(word, remaining) for word in unmatched)
         and not all(map(is_generic_word, words))
         and DISTINGUISHING_WORDS.isdisjoint(remaining)
+    )
+
+
+def is_contraction(words: tuple[str, ...], other_words: tuple[str, ...]) -> bool:
+    """Whether `words` end with the initial and the ending of a one-word name: `K.Paşa`."""
+    if len(words) < 2 or len(other_words) != 1:
+        return False
+    (initial, ending), (full_word,) = words[-2:], other_words
+    return (
+        len(initial) == 1
+        and len(ending) >= MIN_ENDING_LENGTH
+        and full_word.startswith(initial)
+        and full_word.endswith(ending)
     )
 
 

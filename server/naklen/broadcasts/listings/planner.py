@@ -93,9 +93,10 @@ class Planner:
 
     def _bind_on_time(self, listing: Listing, candidates: list[Candidate]) -> bool:
         on_time = matcher.select_on_time(listing, candidates)
-        if len(on_time) == 1:
-            self._bind(listing, on_time[0])
-        return len(on_time) == 1
+        if len(on_time) != 1 or matcher.is_other_competition(listing, on_time[0]):
+            return False
+        self._bind(listing, on_time[0])
+        return True
 
     def _decide_remaining(self, listing: Listing) -> None:
         # Search again: an earlier row may have created the event.

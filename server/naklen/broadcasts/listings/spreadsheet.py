@@ -12,13 +12,13 @@ from naklen.broadcasts.listings import cells
 from naklen.broadcasts.listings.channels import ChannelDirectory, is_no_broadcast
 from naklen.broadcasts.listings.competitions import CompetitionDirectory
 from naklen.broadcasts.listings.listing import Listing, Subject, create_subject
-from naklen.broadcasts.listings.markers import find_sport, has_not_live_marker
+from naklen.broadcasts.listings.markers import find_sport, has_not_live_marker, names_other_sport
 from naklen.broadcasts.listings.plan import Outcome
 from naklen.broadcasts.listings.report import LineResult
 from naklen.broadcasts.listings.tables import Column, Row, read_rows
 from naklen.broadcasts.models import BroadcastSource
 from naklen.broadcasts.storage import BroadcastInput
-from naklen.catalog.sports import SportId
+from naklen.catalog.sports import SPORTS, SportId
 from naklen.core.clock import ISTANBUL, get_unconfirmed_start
 from naklen.core.errors import MAX_REPORTED_VALUE_LENGTH, InvalidInputError
 from naklen.core.schemas import HttpsUrl
@@ -116,6 +116,8 @@ def read_listing(
     description = f"{subject.title} / {subject.competition_name or ''}"
     if event_id is None and has_not_live_marker(description):
         raise InvalidInputError("The row is a replay or a studio show")
+    if event_id is None and is_unsupported_variant(subject):
+        raise InvalidInputError("The competition is not in one of the eight supported sports")
     return Listing(
         source=BroadcastSource.OPERATOR,
         subject=subject,
@@ -126,13 +128,27 @@ def read_listing(
     )
 
 
+def is_unsupported_variant(subject: Subject) -> bool:
+    """Whether clubs meet in a sport such as futsal. "Delray Beach" is a tennis tournament."""
+    is_individual = subject.sport_id and SPORTS[subject.sport_id].is_individual
+    if is_individual or subject.competition_id or not subject.side_names:
+        return False
+    return names_other_sport(subject.competition_name or "")
+
+
 def read_subject(row: Row, competitions: CompetitionDirectory) -> Subject:
     sport_id = parse_optional(row, Column.SPORT, parse_sport)
     name = parse_optional(row, Column.COMPETITION, parse_text)
     name = name if name and fold_text(name) else None
     competition = competitions.find_competition(name, sport_id) if name else None
     title = parse_required(row, Column.MATCH, parse_title)
-    return create_subject(title, sport_id, competition, name)
+    if competition is None and name:
+        sport_id = sport_id or find_sport(name)
+    sport_name = str(row.cells.get(Column.SPORT, ""))
+    subject = create_subject(title, sport_id, competition, name, sport_name=sport_name)
+    if subject.sport_id is None and subject.side_texts:
+        return create_subject(title, find_sport(subject.side_texts[-1]), None, name)
+    return subject
 
 
 def read_broadcasts(
