@@ -1,4 +1,4 @@
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from naklen.catalog.enums import CompetitionType, Gender, TeamKind
@@ -32,6 +32,9 @@ class Season(Base):
 
 class Team(Base):
     __tablename__ = "teams"
+    __table_args__ = (
+        Index("ix_teams_with_colors", "id", postgresql_where=text("primary_color IS NOT NULL")),
+    )
 
     id: Mapped[str] = mapped_column(primary_key=True)
     sport_id: Mapped[SportId]

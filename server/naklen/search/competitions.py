@@ -1,6 +1,7 @@
 """Competition search. The catalog has few enough competitions to match them in memory."""
 
 from collections.abc import Callable
+from functools import lru_cache
 
 from rapidfuzz import fuzz
 from sqlalchemy import select
@@ -8,6 +9,7 @@ from sqlalchemy.orm import Session
 
 from naklen.catalog.models import Competition
 from naklen.catalog.schemas import CompetitionSummary
+from naklen.catalog.service import list_competitions
 from naklen.core.text import fold_text
 
 MAX_COMPETITION_COUNT = 20
@@ -16,6 +18,8 @@ MIN_SIMILARITY = 80
 # Each sport's "Diğer" holds unrelated schedule-only events; it is not a league to follow.
 IS_NAMED_COMPETITION = ~Competition.id.startswith("other-")
 
+# The folded names by competition id, in display order.
+CompetitionNames = dict[str, frozenset[str]]
 ScoreName = Callable[[str, str], float]
 
 
@@ -32,13 +36,33 @@ def score_similarity(key: str, name: str) -> float:
     return scorer(key, name, score_cutoff=MIN_SIMILARITY)
 
 
-def find_competitions(session: Session, key: str, score: ScoreName) -> list[CompetitionSummary]:
+@lru_cache(maxsize=4096)
+def fold_names(*names: str | None) -> frozenset[str]:
+    return frozenset(fold_text(name) for name in names if name)
+
+
+def load_competition_names(session: Session) -> CompetitionNames:
+    query = (
+        select(Competition.id, Competition.name, Competition.name_en, Competition.aliases)
+        .where(IS_NAMED_COMPETITION)
+        .order_by(Competition.display_order)
+    )
+    return {
+        competition_id: fold_names(name, name_en, *aliases)
+        for competition_id, name, name_en, aliases in session.execute(query)
+    }
+
+
+def find_competitions(
+    session: Session, names_by_id: CompetitionNames, key: str, score: ScoreName
+) -> list[CompetitionSummary]:
     """Return the competitions with a name that `score` rates above 0, best first."""
-    query = select(Competition.__table__).where(IS_NAMED_COMPETITION)
-    matches = []
-    for row in session.execute(query):
-        names = filter(None, (row.name, row.name_en, *row.aliases))
-        if best_score := max(score(key, fold_text(name)) for name in names):
-            matches.append((best_score, row))
-    matches.sort(key=lambda match: (-match[0], match[1].display_order))
-    return [CompetitionSummary.model_validate(row) for _, row in matches[:MAX_COMPETITION_COUNT]]
+    scores = {
+        competition_id: best_score
+        for competition_id, names in names_by_id.items()
+        if (best_score := max(score(key, name) for name in names))
+    }
+    ids = sorted(scores, key=lambda item: -scores[item])[:MAX_COMPETITION_COUNT]
+    if not ids:
+        return []
+    return sorted(list_competitions(session, ids), key=lambda item: ids.index(item.id))

@@ -1,9 +1,10 @@
 """The order in which teams are suggested, and in which equally good matches are listed."""
 
-from sqlalchemy import ARRAY, Text, func, literal
+from sqlalchemy import ARRAY, Text, func, literal, select
 
-from naklen.catalog.models import Team
+from naklen.catalog.models import Team, TeamAlias
 from naklen.catalog.sports import SportId
+from naklen.core.database import match_any
 
 POPULAR_TEAM_IDS = [
     "galatasaray",
@@ -42,4 +43,11 @@ POPULARITY_ORDER = (
     Team.sport_id != SportId.FOOTBALL,
     Team.gender,
     Team.id,
+)
+
+# An approximation of POPULARITY_ORDER that needs no join.
+SHORTLIST_ORDER = (
+    ~match_any(TeamAlias.team_id, POPULAR_TEAM_IDS),
+    TeamAlias.team_id.not_in(select(Team.id).where(Team.primary_color.is_not(None))),
+    TeamAlias.team_id.collate("C"),
 )

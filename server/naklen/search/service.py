@@ -1,7 +1,12 @@
 from sqlalchemy.orm import Session
 
 from naklen.core.text import fold_text
-from naklen.search.competitions import find_competitions, score_prefix_match, score_similarity
+from naklen.search.competitions import (
+    find_competitions,
+    load_competition_names,
+    score_prefix_match,
+    score_similarity,
+)
 from naklen.search.schemas import SearchResults
 from naklen.search.teams import find_similar_teams, find_teams
 
@@ -16,9 +21,10 @@ def search_catalog(session: Session, text: str) -> SearchResults:
     key = fold_text(text)[:MAX_QUERY_LENGTH]
     if len(key) < MIN_QUERY_LENGTH:
         return SearchResults(teams=[], competitions=[])
+    competition_names = load_competition_names(session)
     teams = find_teams(session, key)
-    competitions = find_competitions(session, key, score_prefix_match)
+    competitions = find_competitions(session, competition_names, key, score_prefix_match)
     if not teams and not competitions and len(key) >= MIN_MISSPELLING_LENGTH:
         teams = find_similar_teams(session, key)
-        competitions = find_competitions(session, key, score_similarity)
+        competitions = find_competitions(session, competition_names, key, score_similarity)
     return SearchResults(teams=teams, competitions=competitions)

@@ -2,15 +2,16 @@
 
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, and_, case, func, or_, select
+from sqlalchemy import ColumnElement, Select, and_, any_, case, func, or_, select
 from sqlalchemy.orm import Session
 
 from naklen.catalog.models import Team, TeamAlias
 from naklen.catalog.schemas import TeamSummary
 from naklen.catalog.sports import SportId
-from naklen.search.popularity import POPULARITY_ORDER
+from naklen.search.popularity import POPULARITY_ORDER, SHORTLIST_ORDER
 
 MAX_TEAM_COUNT = 20
+SHORTLIST_LENGTH = 150
 MIN_INFIX_LENGTH = 3
 MIN_SIMILARITY = 0.4
 # Two swapped letters change four trigrams.
@@ -57,16 +58,26 @@ def list_popular_teams(session: Session, sport_id: SportId | None) -> list[TeamS
 def load_ranked_teams(
     session: Session, condition: ColumnElement[bool], rank: ColumnElement[Any]
 ) -> list[TeamSummary]:
-    matches = (
-        select(TeamAlias.team_id, func.min(rank).label("rank"))
+    """Sort only the best matches by popularity: "spor" matches thousands of aliases."""
+    alias_rank = rank.label("rank")
+    shortlist = (
+        select(TeamAlias.team_id, alias_rank)
         .where(condition)
-        .group_by(TeamAlias.team_id)
+        .order_by(alias_rank, *SHORTLIST_ORDER)
+        .limit(SHORTLIST_LENGTH)
         .subquery()
     )
+    matches = (
+        select(shortlist.c.team_id, func.min(shortlist.c.rank).label("rank"))
+        .group_by(shortlist.c.team_id)
+        .cte()
+    )
+    # The array makes PostgreSQL read the teams by key; for the join alone it scans the table.
+    team_ids = func.array(select(matches.c.team_id).correlate(None).scalar_subquery())
     query = select(Team.__table__).join(matches, matches.c.team_id == Team.id)
-    return load_teams(session, query.order_by(matches.c.rank))
+    return load_teams(session, query.where(Team.id == any_(team_ids)).order_by(matches.c.rank))
 
 
 def load_teams(session: Session, query: Select[Any]) -> list[TeamSummary]:
     rows = session.execute(query.order_by(*POPULARITY_ORDER).limit(MAX_TEAM_COUNT))
-    return [TeamSummary.model_validate(row) for row in rows]
+    return [TeamSummary.model_validate(row._asdict()) for row in rows]

@@ -6,6 +6,7 @@ import pytest
 from naklen.catalog.files import read_teams
 from naklen.core.text import fold_text
 from naklen.search.popularity import POPULAR_TEAM_IDS
+from naklen.search.teams import SHORTLIST_LENGTH
 from tests.factories import create_record
 
 # The app's offline search is tested with the same file.
@@ -102,3 +103,10 @@ def test_suggestions_for_a_sport_hold_only_that_sport(client, ingest):
 
 def test_every_popular_team_is_in_the_catalog():
     assert set(POPULAR_TEAM_IDS) <= {team.id for team in read_teams()}
+
+
+def test_catalog_team_is_found_among_more_matches_than_the_shortlist_holds(client, ingest):
+    names = [f"Ka Aday {index}" for index in range(SHORTLIST_LENGTH)]
+    ingest(*(create_record(id=name, home=name) for name in names))
+
+    assert "kasimpasa" in search_ids(client, "ka")
