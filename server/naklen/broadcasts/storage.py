@@ -2,13 +2,15 @@
 
 from collections import defaultdict
 from collections.abc import Mapping, Sequence
+from functools import lru_cache
 
 from pydantic import ConfigDict
-from sqlalchemy import delete, insert, select
+from sqlalchemy import delete, func, insert, literal, literal_column, select
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Session
 
 from naklen.broadcasts.models import Broadcast, BroadcastSource
-from naklen.core.database import match_any
+from naklen.core.database import JsonObject, match_any
 from naklen.core.schemas import HttpsUrl, Identifier, Schema
 
 
@@ -20,6 +22,24 @@ class BroadcastInput(Schema):
     is_free_to_air: bool | None = None
 
 
+@lru_cache(maxsize=4096)
+def create_broadcast(
+    channel_id: str, watch_url: str | None, is_free_to_air: bool | None
+) -> BroadcastInput:
+    """Cached, because thousands of rows share a few values."""
+    return BroadcastInput(channel_id=channel_id, watch_url=watch_url, is_free_to_air=is_free_to_air)
+
+
+def insert_broadcasts(session: Session, rows: list[JsonObject]) -> None:
+    """Insert `rows` as one JSON parameter, which is faster than a statement for each."""
+    column_names = Broadcast.__table__.columns.keys()
+    records = func.jsonb_populate_recordset(
+        literal_column("NULL::broadcasts"), literal(rows, JSONB)
+    )
+    query = select(records.table_valued(*column_names))
+    session.execute(insert(Broadcast).from_select(column_names, query))
+
+
 def replace_broadcasts(
     session: Session, source: BroadcastSource, inputs: Mapping[str, Sequence[BroadcastInput]]
 ) -> set[str]:
@@ -29,7 +49,8 @@ def replace_broadcasts(
         Broadcast.source == source, match_any(Broadcast.event_id, inputs.keys())
     )
     for row in session.execute(query):
-        stored[row.event_id][row.channel_id] = BroadcastInput.model_validate(row)
+        broadcast = create_broadcast(row.channel_id, row.watch_url, row.is_free_to_air)
+        stored[row.event_id][row.channel_id] = broadcast
     expected = {
         event_id: {item.channel_id: item for item in items} for event_id, items in inputs.items()
     }
@@ -47,5 +68,5 @@ def replace_broadcasts(
         for item in expected[event_id].values()
     ]
     if rows:
-        session.execute(insert(Broadcast).execution_options(render_nulls=True), rows)
+        insert_broadcasts(session, rows)
     return changed_ids

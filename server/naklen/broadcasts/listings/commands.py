@@ -1,3 +1,4 @@
+import gc
 from pathlib import Path
 from typing import Annotated
 
@@ -10,6 +11,9 @@ from naklen.broadcasts.overview import format_overview, format_time
 from naklen.core.commands import exit_with_error, open_command_session
 
 commands = typer.Typer()
+
+# At the default of 700, a fifth of an import is spent scanning rows that are all still in use.
+GC_ALLOCATION_THRESHOLD = 100_000
 
 InputPath = Annotated[Path, typer.Argument(metavar="FILE", exists=True, dir_okay=False)]
 DryRunOption = Annotated[bool, typer.Option("--dry-run", help="Report, and store nothing.")]
@@ -49,6 +53,7 @@ def import_listings(
     path: InputPath, is_dry_run: DryRunOption = False, as_json: JsonOption = False
 ) -> None:
     """Import a CSV or XLSX spreadsheet of broadcasts."""
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     with open_command_session() as session, path.open("rb") as file:
         report = service.import_spreadsheet(session, file, is_dry_run=is_dry_run)
     print_report(report, as_json=as_json)

@@ -17,7 +17,7 @@ from naklen.broadcasts.listings.plan import Outcome
 from naklen.broadcasts.listings.report import LineResult
 from naklen.broadcasts.listings.tables import Column, Row, read_rows
 from naklen.broadcasts.models import BroadcastSource
-from naklen.broadcasts.storage import BroadcastInput
+from naklen.broadcasts.storage import BroadcastInput, create_broadcast
 from naklen.catalog.sports import SPORTS, SportId
 from naklen.core.clock import ISTANBUL, get_unconfirmed_start
 from naklen.core.errors import MAX_REPORTED_VALUE_LENGTH, InvalidInputError
@@ -161,8 +161,5 @@ def read_broadcasts(
     if is_no_broadcast(text):
         return (), ()
     channel_ids, unknown_names = channels.resolve_names(text)
-    broadcasts = tuple(
-        BroadcastInput(channel_id=channel_id, watch_url=watch_url, is_free_to_air=is_free_to_air)
-        for channel_id in channel_ids
-    )
+    broadcasts = tuple(create_broadcast(item, watch_url, is_free_to_air) for item in channel_ids)
     return broadcasts or None, tuple(unknown_names)
