@@ -21,11 +21,19 @@ FreeOption = Annotated[bool | None, typer.Option("--free/--paid")]
 AliasOption = Annotated[
     list[str] | None, typer.Option("--alias", help="Repeatable; replaces the channel's aliases")
 ]
+CompetitionOption = typer.Option("--competition")
+ChannelOption = typer.Option("--channel")
 DateOption = typer.Option(metavar="YYYY-MM-DD")
 
 
-def drop_absent_values(**values: object) -> dict[str, object]:
-    return {name: value for name, value in values.items() if value is not None}
+def get_option_values(context: typer.Context) -> dict[str, object]:
+    """Return the given `--options` by parameter name, which is the schema's field name."""
+    names = {item.name for item in context.command.params if item.param_type_name == "option"}
+    return {
+        name: value
+        for name, value in context.params.items()
+        if name in names and value not in (None, ())
+    }
 
 
 def format_channel(channel: ChannelDetail) -> str:
@@ -48,28 +56,19 @@ def list_channels() -> None:
 
 @commands.command()
 def create_channel(
+    context: typer.Context,
     channel_id: str,
     name: Annotated[str, typer.Option()],
     platform: Annotated[str, typer.Option()],
     color: Annotated[str, typer.Option(metavar="#RRGGBB")],
     short_name: Annotated[str | None, typer.Option(help="Default: the name")] = None,
-    free: FreeOption = None,
+    is_free_to_air: FreeOption = None,
     page_url: str | None = None,
     aliases: AliasOption = None,
     display_order: int | None = None,
 ) -> None:
     """Add a channel."""
-    values = drop_absent_values(
-        id=channel_id,
-        name=name,
-        short_name=short_name or name,
-        platform=platform,
-        color=color,
-        is_free_to_air=free,
-        page_url=page_url,
-        aliases=aliases,
-        display_order=display_order,
-    )
+    values = get_option_values(context) | {"id": channel_id, "short_name": short_name or name}
     with open_command_session() as session:
         channel = channels.create_channel(session, ChannelInput.model_validate(values))
     typer.echo(format_channel(channel))
@@ -77,26 +76,19 @@ def create_channel(
 
 @commands.command()
 def edit_channel(
+    context: typer.Context,
     channel_id: str,
     name: str | None = None,
     platform: str | None = None,
     color: str | None = None,
     short_name: str | None = None,
-    free: FreeOption = None,
+    is_free_to_air: FreeOption = None,
     page_url: Annotated[str | None, typer.Option(help='"" removes the page')] = None,
     aliases: AliasOption = None,
     display_order: int | None = None,
 ) -> None:
     """Change the given fields of a channel."""
-    values = drop_absent_values(
-        name=name,
-        short_name=short_name,
-        platform=platform,
-        color=color,
-        is_free_to_air=free,
-        aliases=aliases,
-        display_order=display_order,
-    )
+    values = get_option_values(context)
     if page_url is not None:
         values["page_url"] = page_url or None
     with open_command_session() as session:
@@ -113,20 +105,15 @@ def list_rights_rules() -> None:
 
 @commands.command()
 def create_rights_rule(
-    competition: Annotated[str, typer.Option()],
-    channel: Annotated[str, typer.Option()],
+    context: typer.Context,
+    competition_id: Annotated[str, CompetitionOption],
+    channel_id: Annotated[str, ChannelOption],
     starts_on: Annotated[str, DateOption],
     ends_on: Annotated[str, DateOption],
     evidence: Annotated[str, typer.Option(help="The source of the fact")],
 ) -> None:
     """Give a competition's events an unconfirmed channel between two dates."""
-    values = drop_absent_values(
-        competition_id=competition,
-        channel_id=channel,
-        starts_on=starts_on,
-        ends_on=ends_on,
-        evidence=evidence,
-    )
+    values = get_option_values(context)
     with open_command_session() as session:
         rule = rights.create_rule(session, RightsRuleInput.model_validate(values))
     typer.echo(format_rule(rule))
@@ -134,21 +121,16 @@ def create_rights_rule(
 
 @commands.command()
 def edit_rights_rule(
+    context: typer.Context,
     rule_id: str,
-    competition: str | None = None,
-    channel: str | None = None,
+    competition_id: Annotated[str | None, CompetitionOption] = None,
+    channel_id: Annotated[str | None, ChannelOption] = None,
     starts_on: Annotated[str | None, DateOption] = None,
     ends_on: Annotated[str | None, DateOption] = None,
     evidence: str | None = None,
 ) -> None:
     """Change the given fields of a rights rule."""
-    values = drop_absent_values(
-        competition_id=competition,
-        channel_id=channel,
-        starts_on=starts_on,
-        ends_on=ends_on,
-        evidence=evidence,
-    )
+    values = get_option_values(context)
     with open_command_session() as session:
         rule = rights.edit_rule(session, rule_id, RightsRuleChanges.model_validate(values))
     typer.echo(format_rule(rule))

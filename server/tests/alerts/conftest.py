@@ -10,32 +10,32 @@ def sender():
 
 
 @pytest.fixture
-def deliver(services, sender):
+def deliver_alerts(services, sender):
     """Do the worker's job: send every pending alert."""
 
-    def deliver_alerts(batch_size=BATCH_SIZE):
+    def deliver_pending_alerts(batch_size=BATCH_SIZE):
         with services.begin_transaction() as session:
             event_ids = list_pending_event_ids(session)
         for event_id in event_ids:
             deliver_event_alerts(services, sender, event_id, batch_size)
 
-    return deliver_alerts
+    return deliver_pending_alerts
 
 
 @pytest.fixture
-def play(client, ingest, deliver, sender):
+def ingest_updates(client, ingest, deliver_alerts, sender):
     """Ingest `records` one by one, and return what a follower of the match reads."""
 
-    def play_records(first_record, *records, language="tr"):
+    def ingest_records(first_record, *records, language="tr"):
         event_id = ingest(first_record).event_ids["derby"]
         preferences = [{"scope": "event", "targetId": event_id}]
         register_device(client, [], preferences, language=language)
         for record in records:
             ingest(record)
-        deliver()
+        deliver_alerts()
         return [(message.title, message.body) for message in sender.get_messages()]
 
-    return play_records
+    return ingest_records
 
 
 @pytest.fixture

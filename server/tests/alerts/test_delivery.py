@@ -30,7 +30,7 @@ def goal_document(client, event_id):
 
 
 def test_gateway_failure_resumes_at_the_failed_batch(
-    services, client, ingest, deliver, sender, event_id
+    services, client, ingest, deliver_alerts, sender, event_id
 ):
     for token in ("first", "second"):
         register_device(client, pushToken=token)
@@ -38,32 +38,32 @@ def test_gateway_failure_resumes_at_the_failed_batch(
     with pytest.raises(GatewayError):
         deliver_event_alerts(services, SenderThatFailsAfterOneBatch(), event_id, batch_size=1)
 
-    deliver()
+    deliver_alerts()
 
     assert [push.tokens for push in sender.pushes] == [["second"]]
 
 
 def test_later_alert_waits_while_another_worker_holds_the_first(
-    services, client, ingest, deliver, sender, event_id
+    services, client, ingest, deliver_alerts, sender, event_id
 ):
     register_device(client)
     ingest(create_live_record(2, 0))
 
     with services.begin_transaction() as session:
         lock_next_alert(session, event_id)
-        deliver()
+        deliver_alerts()
 
     assert sender.pushes == []
 
 
 def test_alert_pending_for_over_ten_minutes_is_dropped(
-    client, ingest, deliver, sender, event_id, time_machine
+    client, ingest, deliver_alerts, sender, event_id, time_machine
 ):
     register_device(client)
     ingest(create_live_record(1, 0))
     time_machine.move_to(get_current_time() + timedelta(minutes=11))
 
-    deliver()
+    deliver_alerts()
 
     assert sender.pushes == []
 
@@ -94,14 +94,14 @@ def test_enqueueing_without_redis_logs_and_returns(offline_settings):
 
 
 def test_goal_ingested_without_redis_is_delivered_later(
-    offline_settings, goal_document, deliver, sender
+    offline_settings, goal_document, deliver_alerts, sender
 ):
     offline_services = create_services(offline_settings)
 
     with offline_services.begin_transaction() as session:
         ingest_feed(session, goal_document)
     offline_services.engine.dispose()
-    deliver()
+    deliver_alerts()
 
     assert len(sender.get_messages()) == 1
 

@@ -22,12 +22,12 @@ TABLE_NAMES = ("devices", "alert_subscribers", "alert_rules")
 
 
 @pytest.fixture
-def score_goal(ingest, deliver, sender, event_id):
+def score_goal(ingest, deliver_alerts, sender, event_id):
     """Score a goal and return the tokens that receive it."""
 
     def list_notified_tokens():
         ingest(create_live_record(1, 0))
-        deliver()
+        deliver_alerts()
         return [token for push in sender.pushes for token in push.tokens]
 
     return list_notified_tokens

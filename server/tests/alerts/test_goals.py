@@ -142,17 +142,17 @@ CASES = {
 
 
 @pytest.mark.parametrize(("updates", "expected"), CASES.values(), ids=CASES)
-def test_football_updates_give_the_expected_alerts(play, updates, expected):
-    alerts = play(create_update(0, 0), *updates)
+def test_football_updates_give_the_expected_alerts(ingest_updates, updates, expected):
+    alerts = ingest_updates(create_update(0, 0), *updates)
 
     assert alerts == [(f"Galatasaray {score} Fenerbahçe", body) for score, body in expected]
 
 
-def test_goals_missed_in_a_feed_outage_alert_only_if_recent(play):
+def test_goals_missed_in_a_feed_outage_alert_only_if_recent(ingest_updates):
     last_update = (get_current_time() - timedelta(minutes=40)).isoformat()
     recent_goal = create_goal("g2", 38, playerName="Demir")
 
-    alerts = play(
+    alerts = ingest_updates(
         create_update(0, 0, minute=1, updatedAt=last_update),
         create_update(2, 0, FIRST, recent_goal, minute=41),
     )
@@ -160,11 +160,11 @@ def test_goals_missed_in_a_feed_outage_alert_only_if_recent(play):
     assert alerts == [("Galatasaray 2-0 Fenerbahçe", "Gol! 38' Demir")]
 
 
-def test_touchdown_and_its_extra_point_alert_once(play):
+def test_touchdown_and_its_extra_point_alert_once(ingest_updates):
     game = {"competition": "nfl", "home": "Ankara", "away": "Bursa"}
     touchdown = create_goal("td", 4, points=6, detail="touchdown", playerName="Reed")
 
-    alerts = play(
+    alerts = ingest_updates(
         create_update(0, 0, **game),
         create_update(6, 0, touchdown, **game),
         create_update(7, 0, touchdown | {"points": 7}, **game),
@@ -176,8 +176,10 @@ def test_touchdown_and_its_extra_point_alert_once(play):
 @pytest.mark.parametrize(
     ("competition", "expected_count"), [("ehf-champions-league", 1), ("super-lig", 2)]
 )
-def test_only_handball_goals_replace_each_other(play, sender, competition, expected_count):
-    play(*(create_live_record(score, 0, competition=competition) for score in (0, 2)))
+def test_only_handball_goals_replace_each_other(
+    ingest_updates, sender, competition, expected_count
+):
+    ingest_updates(*(create_live_record(score, 0, competition=competition) for score in (0, 2)))
 
     messages = sender.get_messages()
     assert len({message.id for message in messages}) == 2

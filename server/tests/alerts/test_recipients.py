@@ -34,7 +34,7 @@ CASES = {
 
 @pytest.mark.parametrize(("team_ids", "flags", "expected_count"), CASES.values(), ids=CASES)
 def test_guest_and_user_get_the_same_pushes(
-    services, client, ingest, deliver, sender, event_id, team_ids, flags, expected_count
+    services, client, ingest, deliver_alerts, sender, event_id, team_ids, flags, expected_count
 ):
     targets = {DEFAULT: ("default", None), EVENT: ("event", event_id)}
     preferences = [
@@ -48,47 +48,51 @@ def test_guest_and_user_get_the_same_pushes(
         replace_user_rules(session, user_id, team_ids, preferences)
 
     ingest(create_live_record(1, 0))
-    deliver()
+    deliver_alerts()
 
     assert [len(sender.get_messages(token)) for token in ("guest", "user")] == [expected_count] * 2
 
 
-def test_goal_on_and_fulltime_off_sends_only_the_goal(client, ingest, deliver, sender, event_id):
+def test_goal_on_and_fulltime_off_sends_only_the_goal(
+    client, ingest, deliver_alerts, sender, event_id
+):
     register_device(client, [], [create_preference("team", HOME, goal=True, fulltime=False)])
 
     ingest(create_live_record(1, 0))
     ingest(create_live_record(1, 0, "finished"))
-    deliver()
+    deliver_alerts()
 
     assert [message.type for message in sender.get_messages()] == ["goal"]
 
 
-def test_cancellation_follows_the_goal_flag(client, ingest, deliver, sender, event_id):
+def test_cancellation_follows_the_goal_flag(client, ingest, deliver_alerts, sender, event_id):
     register_device(client, preferences=[create_preference("default", goal=False)])
 
     ingest(create_live_record(1, 0))
     ingest(create_live_record(0, 0))
-    deliver()
+    deliver_alerts()
 
     assert sender.pushes == []
 
 
 @pytest.mark.parametrize("batch_size", [1, 2, 3, 12])
-def test_batches_reach_each_recipient_once(client, ingest, deliver, sender, event_id, batch_size):
+def test_batches_reach_each_recipient_once(
+    client, ingest, deliver_alerts, sender, event_id, batch_size
+):
     goal_off = [create_preference("event", event_id, goal=False)]
     rule_sets = [([HOME], []), ([HOME], goal_off), ([AWAY], []), ([HOME, AWAY], [])] * 3
     for index, (team_ids, preferences) in enumerate(rule_sets):
         register_device(client, team_ids, preferences, pushToken=f"token-{index}")
 
     ingest(create_live_record(1, 0))
-    deliver(batch_size)
+    deliver_alerts(batch_size)
 
     counts = [len(sender.get_messages(f"token-{index}")) for index in range(len(rule_sets))]
     assert counts == [1, 0, 1, 1] * 3
 
 
 def test_each_device_of_a_user_gets_its_own_language(
-    services, client, ingest, deliver, sender, event_id
+    services, client, ingest, deliver_alerts, sender, event_id
 ):
     user_id, headers = sign_in_user(services)
     with services.begin_transaction() as session:
@@ -97,7 +101,7 @@ def test_each_device_of_a_user_gets_its_own_language(
         register_device(client, headers=headers, pushToken=language, language=language)
 
     ingest(create_live_record(1, 0))
-    deliver(batch_size=1)
+    deliver_alerts(batch_size=1)
 
     bodies = [message.body for token in ("tr", "en") for message in sender.get_messages(token)]
     assert bodies == ["Gol! Galatasaray", "Goal! Galatasaray"]

@@ -37,21 +37,23 @@ def create_whole_match():
         ("en", ["Match started · TRT 1", "Goal! 9' Kaya", "Half-time", "Full-time"]),
     ],
 )
-def test_whole_match_alerts_in_order_in_the_device_language(play, language, expected_bodies):
-    alerts = play(*create_whole_match(), language=language)
+def test_whole_match_alerts_in_order_in_the_device_language(
+    ingest_updates, language, expected_bodies
+):
+    alerts = ingest_updates(*create_whole_match(), language=language)
 
     titles = ["Ankara - Bursa"] + ["Ankara 1-0 Bursa"] * 3
     assert alerts == list(zip(titles, expected_bodies, strict=True))
 
 
-def test_replayed_feed_sends_nothing_more(play):
-    assert len(play(*create_whole_match() * 2)) == 4
+def test_replayed_feed_sends_nothing_more(ingest_updates):
+    assert len(ingest_updates(*create_whole_match() * 2)) == 4
 
 
-def test_kickoff_marks_a_rights_rule_as_unconfirmed(play):
+def test_kickoff_marks_a_rights_rule_as_unconfirmed(ingest_updates):
     fixture = {"competition": "super-lig", "startAt": "2027-01-17T16:00:00Z"}
 
-    alerts = play(create_state("scheduled", **fixture), create_state("live", **fixture))
+    alerts = ingest_updates(create_state("scheduled", **fixture), create_state("live", **fixture))
 
     assert alerts == [("Ankara - Bursa", "Maç başladı · beIN SPORTS (kanal kesinleşmedi)")]
 
@@ -76,8 +78,8 @@ SILENT_CASES = {
 
 
 @pytest.mark.parametrize("records", SILENT_CASES.values(), ids=SILENT_CASES)
-def test_backfill_and_unplayed_states_send_nothing(play, records):
-    assert play(*records) == []
+def test_backfill_and_unplayed_states_send_nothing(ingest_updates, records):
+    assert ingest_updates(*records) == []
 
 
 def test_openfootball_result_sends_nothing(services):
@@ -89,25 +91,25 @@ def test_openfootball_result_sends_nothing(services):
     assert count_rows(services, "alerts") == 0
 
 
-def test_feed_that_skips_to_the_result_sends_only_fulltime(play):
-    alerts = play(create_state("scheduled"), create_state("finished", 2, 1))
+def test_feed_that_skips_to_the_result_sends_only_fulltime(ingest_updates):
+    alerts = ingest_updates(create_state("scheduled"), create_state("finished", 2, 1))
 
     assert alerts == [("Ankara 2-1 Bursa", "Maç sona erdi")]
 
 
-def test_shootout_is_reported_apart_from_the_score(play):
+def test_shootout_is_reported_apart_from_the_score(ingest_updates):
     result = create_state("finished", 3, 3, shootoutScore={"home": 4, "away": 2})
 
-    alerts = play(create_state("live", 3, 3), result)
+    alerts = ingest_updates(create_state("live", 3, 3), result)
 
     assert alerts == [("Ankara 3-3 Bursa", "Maç sona erdi · Pen. 4-2 · Kazanan: Ankara")]
 
 
-def test_basketball_sends_one_alert_per_period_and_none_for_points(play):
+def test_basketball_sends_one_alert_per_period_and_none_for_points(ingest_updates):
     quarters = [{"type": "quarter", "home": 20, "away": 18}] * 2
     game = {"competition": "euroleague", "periodScores": quarters}
 
-    alerts = play(
+    alerts = ingest_updates(
         create_state("live", 2, 0, period=1, **game),
         create_state("live", 20, 18, period=2, **game),
         create_state("halftime", 40, 36, period=2, **game),
@@ -120,10 +122,10 @@ def test_basketball_sends_one_alert_per_period_and_none_for_points(play):
     ]
 
 
-def test_womens_set_is_counted_from_the_period_scores(play):
+def test_womens_set_is_counted_from_the_period_scores(ingest_updates):
     sets = [{"type": "set", "home": 25, "away": 21}, {"type": "set", "home": 0, "away": 0}]
 
-    alerts = play(
+    alerts = ingest_updates(
         create_state("live", competition="sultanlar-ligi", periodScores=sets[:1]),
         create_state("live", 1, competition="sultanlar-ligi", periodScores=sets),
     )
@@ -131,10 +133,10 @@ def test_womens_set_is_counted_from_the_period_scores(play):
     assert alerts == [("Ankara (K) 1-0 Bursa (K)", "1. set sona erdi (25-21)")]
 
 
-def test_retirement_names_the_winner_not_the_leader(play):
+def test_retirement_names_the_winner_not_the_leader(ingest_updates):
     match = {"competition": "australian-open", "home": "Ali Kaya", "away": "Can Demir"}
 
-    alerts = play(
+    alerts = ingest_updates(
         create_state("live", 1, **match),
         create_state("finished", 1, resultType="retired", winner="away", **match),
     )
@@ -142,12 +144,12 @@ def test_retirement_names_the_winner_not_the_leader(play):
     assert alerts == [("Ali Kaya 1-0 Can Demir", "Maç sona erdi · Çekildi · Kazanan: Can Demir")]
 
 
-def test_race_alerts_name_the_session_and_the_winner(play):
+def test_race_alerts_name_the_session_and_the_winner(ingest_updates):
     race = {"competition": "formula-1", "home": None, "away": None}
     race |= {"title": "İstanbul GP", "sessionType": "race"}
     results = [{"position": 1, "participant": "Ali Kaya"}]
 
-    alerts = play(
+    alerts = ingest_updates(
         create_state("scheduled", None, None, **race),
         create_state("live", None, None, **race),
         create_state("finished", None, None, results=results, **race),

@@ -32,9 +32,9 @@ def subscribe_to_changes(services):
             message = subscription.get_message(timeout=0.5)
             return Changes.model_validate_json(message["data"]) if message else None
 
-        def subscribe():
+        def open_subscription():
             subscription.subscribe(get_changes_channel(services.settings.deployment_name))
             subscription.get_message(timeout=5)
             return read_changes
 
-        yield subscribe
+        yield open_subscription

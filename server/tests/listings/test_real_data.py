@@ -34,13 +34,13 @@ def import_fixtures(services, real_data_directory):
 
 @pytest.fixture
 def upload_path(client, real_data_directory):
-    def upload(relative_path):
+    def upload_real_file(relative_path):
         route = "/operator/xmltv" if relative_path.endswith(".xml") else "/operator/listings"
         response = upload_file(client, (real_data_directory / relative_path).read_bytes(), route)
         assert response.status_code == 200
         return response.json()
 
-    return upload
+    return upload_real_file
 
 
 @pytest.fixture

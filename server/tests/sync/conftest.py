@@ -17,6 +17,6 @@ def headers(services, user):
 
 
 @pytest.fixture
-def sync(client, headers):
+def sync_records(client, headers):
     """Post a sync request as `user`, and return the response's body."""
     return partial(post_sync, client, headers)

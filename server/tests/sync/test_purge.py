@@ -21,39 +21,39 @@ def purge_after(services, day_count):
     ("day_count", "expected_favorites"), [(29, [KEPT_FAVORITE, TOMBSTONE]), (31, [KEPT_FAVORITE])]
 )
 def test_tombstone_is_kept_for_30_days_from_its_upload(
-    services, sync, day_count, expected_favorites
+    services, sync_records, day_count, expected_favorites
 ):
-    sync(favorites=[KEPT_FAVORITE, TOMBSTONE])
+    sync_records(favorites=[KEPT_FAVORITE, TOMBSTONE])
 
     purge_after(services, day_count)
 
-    assert sync()["favorites"] == expected_favorites
+    assert sync_records()["favorites"] == expected_favorites
 
 
-def test_cursor_from_before_a_purged_removal_gets_a_snapshot(services, sync):
-    cursor = sync(favorites=[KEPT_FAVORITE, create_favorite()])["cursor"]
-    sync(favorites=[TOMBSTONE])
+def test_cursor_from_before_a_purged_removal_gets_a_snapshot(services, sync_records):
+    cursor = sync_records(favorites=[KEPT_FAVORITE, create_favorite()])["cursor"]
+    sync_records(favorites=[TOMBSTONE])
     purge_after(services, 31)
 
-    response = sync(cursor=cursor)
+    response = sync_records(cursor=cursor)
 
     assert (response["isSnapshot"], response["favorites"]) == (True, [KEPT_FAVORITE])
 
 
-def test_cursor_that_has_seen_the_purged_removal_stays_valid(services, sync):
-    cursor = sync(favorites=[TOMBSTONE])["cursor"]
+def test_cursor_that_has_seen_the_purged_removal_stays_valid(services, sync_records):
+    cursor = sync_records(favorites=[TOMBSTONE])["cursor"]
 
     purge_after(services, 31)
 
-    assert not sync(cursor=cursor)["isSnapshot"]
+    assert not sync_records(cursor=cursor)["isSnapshot"]
 
 
-def test_upload_retried_after_the_purge_does_not_restore_the_favorite(services, sync):
-    sync(favorites=[create_favorite()])
-    sync(favorites=[TOMBSTONE])
+def test_upload_retried_after_the_purge_does_not_restore_the_favorite(services, sync_records):
+    sync_records(favorites=[create_favorite()])
+    sync_records(favorites=[TOMBSTONE])
     purge_after(services, 31)
 
-    assert sync(favorites=[create_favorite()])["favorites"] == []
+    assert sync_records(favorites=[create_favorite()])["favorites"] == []
 
 
 def test_worker_schedules_the_purge(services):

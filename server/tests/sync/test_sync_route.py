@@ -16,128 +16,142 @@ def list_alert_rules(services):
         return session.execute(select(AlertRule.target_id, AlertRule.fulltime)).all()
 
 
-def test_second_device_receives_the_uploaded_records(sync):
-    sync(favorites=[create_favorite()], alertPreferences=[create_preference()])
+def test_second_device_receives_the_uploaded_records(sync_records):
+    sync_records(favorites=[create_favorite()], alertPreferences=[create_preference()])
 
-    response = sync()
+    response = sync_records()
 
     assert response["favorites"] == [create_favorite()]
     assert response["alertPreferences"] == [create_preference()]
 
 
-def test_response_describes_the_followed_teams_and_competitions(sync):
+def test_response_describes_the_followed_teams_and_competitions(sync_records):
     favorites = [create_favorite(), create_favorite("super-lig", targetType="competition")]
 
-    response = sync(favorites=favorites)
+    response = sync_records(favorites=favorites)
 
     assert [team["name"] for team in response["teams"]] == ["Galatasaray"]
     assert [item["id"] for item in response["competitions"]] == ["super-lig"]
 
 
-def test_two_devices_that_star_one_team_give_one_record(sync):
-    sync(favorites=[create_favorite(minute=1)])
+def test_two_devices_that_star_one_team_give_one_record(sync_records):
+    sync_records(favorites=[create_favorite(minute=1)])
 
-    assert sync(favorites=[create_favorite(minute=2)])["favorites"] == [create_favorite(minute=2)]
+    assert sync_records(favorites=[create_favorite(minute=2)])["favorites"] == [
+        create_favorite(minute=2)
+    ]
 
 
-def test_cursor_limits_the_response_to_later_changes(sync):
-    cursor = sync(favorites=[create_favorite()])["cursor"]
-    sync(favorites=[create_favorite("besiktas")])
+def test_cursor_limits_the_response_to_later_changes(sync_records):
+    cursor = sync_records(favorites=[create_favorite()])["cursor"]
+    sync_records(favorites=[create_favorite("besiktas")])
 
-    response = sync(cursor=cursor)
+    response = sync_records(cursor=cursor)
 
     assert (response["isSnapshot"], response["favorites"]) == (False, [create_favorite("besiktas")])
 
 
-def test_cursor_that_the_server_never_issued_gets_a_snapshot(sync):
-    sync(favorites=[create_favorite()])
+def test_cursor_that_the_server_never_issued_gets_a_snapshot(sync_records):
+    sync_records(favorites=[create_favorite()])
 
-    response = sync(cursor=99)
+    response = sync_records(cursor=99)
 
     assert (response["isSnapshot"], response["favorites"]) == (True, [create_favorite()])
 
 
-def test_device_whose_edit_loses_receives_the_winner(sync):
+def test_device_whose_edit_loses_receives_the_winner(sync_records):
     tombstone = create_favorite(minute=5, deleted=True)
-    cursor = sync(favorites=[tombstone])["cursor"]
+    cursor = sync_records(favorites=[tombstone])["cursor"]
 
-    assert sync(cursor=cursor, favorites=[create_favorite(minute=1)])["favorites"] == [tombstone]
+    assert sync_records(cursor=cursor, favorites=[create_favorite(minute=1)])["favorites"] == [
+        tombstone
+    ]
 
 
-def test_retried_upload_with_a_future_timestamp_does_not_restore_a_removed_favorite(sync):
+def test_retried_upload_with_a_future_timestamp_does_not_restore_a_removed_favorite(sync_records):
     favorite = create_favorite(updatedAt=(get_current_time() + timedelta(days=1)).isoformat())
-    sync(favorites=[favorite])
-    sync(favorites=[create_favorite(updatedAt=get_current_time().isoformat(), deleted=True)])
+    sync_records(favorites=[favorite])
+    sync_records(
+        favorites=[create_favorite(updatedAt=get_current_time().isoformat(), deleted=True)]
+    )
 
-    (record,) = sync(favorites=[favorite])["favorites"]
+    (record,) = sync_records(favorites=[favorite])["favorites"]
 
     assert record["deleted"]
 
 
-def test_settings_upload_keeps_the_fields_that_it_omits(sync):
-    sync(settings=[{"theme": "dark", "defaultSportId": "tennis", "updatedAt": format_minute(1)}])
+def test_settings_upload_keeps_the_fields_that_it_omits(sync_records):
+    sync_records(
+        settings=[{"theme": "dark", "defaultSportId": "tennis", "updatedAt": format_minute(1)}]
+    )
 
-    settings = sync(settings=[{"defaultSportId": None, "updatedAt": format_minute(2)}])["settings"]
+    settings = sync_records(settings=[{"defaultSportId": None, "updatedAt": format_minute(2)}])[
+        "settings"
+    ]
 
     assert (settings["theme"], settings["defaultSportId"]) == ("dark", None)
 
 
-def test_account_without_changed_settings_returns_none(sync):
-    assert sync()["settings"] is None
+def test_account_without_changed_settings_returns_none(sync_records):
+    assert sync_records()["settings"] is None
 
 
-def test_synced_preference_becomes_an_alert_rule(services, sync):
-    sync(favorites=[create_favorite()])
+def test_synced_preference_becomes_an_alert_rule(services, sync_records):
+    sync_records(favorites=[create_favorite()])
 
-    sync(alertPreferences=[create_preference(fulltime=False)])
+    sync_records(alertPreferences=[create_preference(fulltime=False)])
 
     assert list_alert_rules(services) == [("galatasaray", False)]
 
 
-def test_removed_favorite_loses_its_alert_rule(services, sync):
-    sync(favorites=[create_favorite(), create_favorite("besiktas")])
+def test_removed_favorite_loses_its_alert_rule(services, sync_records):
+    sync_records(favorites=[create_favorite(), create_favorite("besiktas")])
 
-    sync(favorites=[create_favorite(minute=1, deleted=True)])
+    sync_records(favorites=[create_favorite(minute=1, deleted=True)])
 
     assert list_alert_rules(services) == [("besiktas", True)]
 
 
-def test_merge_past_the_favorite_cap_keeps_every_record(sync):
-    sync(favorites=[create_favorite(f"first-{index}") for index in range(50)])
+def test_merge_past_the_favorite_cap_keeps_every_record(sync_records):
+    sync_records(favorites=[create_favorite(f"first-{index}") for index in range(50)])
 
-    response = sync(favorites=[create_favorite(f"second-{index}") for index in range(50)])
+    response = sync_records(favorites=[create_favorite(f"second-{index}") for index in range(50)])
 
     assert len(response["favorites"]) == 100
 
 
-def test_concurrent_uploads_lose_no_record(sync):
+def test_concurrent_uploads_lose_no_record(sync_records):
     with ThreadPoolExecutor(8) as executor:
-        list(executor.map(lambda index: sync(favorites=[create_favorite(f"t{index}")]), range(16)))
+        list(
+            executor.map(
+                lambda index: sync_records(favorites=[create_favorite(f"t{index}")]), range(16)
+            )
+        )
 
-    response = sync()
+    response = sync_records()
 
     assert (len(response["favorites"]), response["cursor"]) == (16, 16)
 
 
-def test_user_cannot_read_another_users_records(client, services, sync, user):
-    sync(favorites=[create_favorite()])
+def test_user_cannot_read_another_users_records(client, services, sync_records, user):
+    sync_records(favorites=[create_favorite()])
     other_headers = create_session_headers(services, create_user(services))
 
     assert post_sync(client, other_headers, userId=user.id)["favorites"] == []
 
 
-def test_user_cannot_change_another_users_records(client, services, sync, user):
-    sync(favorites=[create_favorite()])
+def test_user_cannot_change_another_users_records(client, services, sync_records, user):
+    sync_records(favorites=[create_favorite()])
     other_headers = create_session_headers(services, create_user(services))
 
     tombstone = create_favorite(minute=1, deleted=True, userId=user.id)
     post_sync(client, other_headers, favorites=[tombstone])
 
-    assert sync()["favorites"] == [create_favorite()]
+    assert sync_records()["favorites"] == [create_favorite()]
 
 
 def test_upload_past_the_record_limit_gets_413_and_can_be_retried(
-    client, headers, sync, monkeypatch
+    client, headers, sync_records, monkeypatch
 ):
     favorites = [create_favorite("besiktas"), create_favorite()]
     with monkeypatch.context() as patch:
@@ -145,7 +159,7 @@ def test_upload_past_the_record_limit_gets_413_and_can_be_retried(
         response = client.post("/sync", json={"favorites": favorites}, headers=headers)
 
     assert response.status_code == 413
-    assert sync(favorites=favorites)["favorites"] == favorites
+    assert sync_records(favorites=favorites)["favorites"] == favorites
 
 
 @pytest.mark.parametrize(
