@@ -5,8 +5,8 @@ const INDEX_KEY = 'index';
 /** Raise it when a response's shape changes incompatibly: other versions are cache misses. */
 const CACHE_VERSION = 1;
 const MAX_ENTRY_COUNT = 120;
-/** In UTF-16 code units. Android cannot read a stored value above 2 MB. */
-const MAX_ENTRY_LENGTH = 900_000;
+/** In characters, nearly all of one byte. Android cannot read a stored value above 2 MB. */
+const MAX_ENTRY_LENGTH = 1_500_000;
 const MAX_TOTAL_LENGTH = 5_000_000;
 
 async function readIndex(storage) {
