@@ -10,6 +10,8 @@ const getItemKey = item => item.key;
 const getItemType = item => item.type;
 // A section that appears at the top must be seen, not scrolled past.
 const SCROLL_ANCHORING = { disabled: true };
+// Without a limit, a fast scroll leaves off-screen rows mounted and subscribed to the store.
+const MAX_SPARE_ROW_COUNT = 8;
 
 /**
  * A virtualized list with pull to refresh and the loading, failed, offline and empty states.
@@ -61,6 +63,7 @@ export function QueryList({
       data={items}
       keyExtractor={getItemKey}
       getItemType={getItemType}
+      maxItemsInRecyclePool={MAX_SPARE_ROW_COUNT}
       refreshControl={refreshControl}
       contentContainerStyle={padding}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
