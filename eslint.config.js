@@ -42,7 +42,7 @@ const APIS_MISSING_FROM_HERMES = [
   'RelativeTimeFormat',
   'Segmenter',
 ].map(property => ({ object: 'Intl', property, message: 'Hermes lacks it.' }));
-const TEST_FILES = ['**/*.test.js', 'src/testing/**'];
+const TEST_FILES = ['**/*.test.js', 'testing/**'];
 
 const restrictImports = (paths, patterns) => ({
   'no-restricted-imports': ['error', { paths, patterns }],
@@ -87,7 +87,7 @@ module.exports = [
     rules: { 'no-restricted-syntax': 'off' },
   },
   {
-    files: ['src/testing/**/*.js'],
+    files: ['testing/**/*.js'],
     languageOptions: {
       globals: {
         jest: 'readonly',

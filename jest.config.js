@@ -16,13 +16,13 @@ const createProject = (platform, testMatch) => ({
   preset: '@react-native/jest-preset',
   haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
   resolver: 'react-native-reanimated/jest/resolver',
-  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/testing'],
   testMatch,
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
     '@shopify/flash-list/jestSetup',
   ],
-  setupFilesAfterEnv: ['<rootDir>/src/testing/setup.js'],
+  setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],
   // The copies that Metro bundles. In the CommonJS builds, worklets capture whole modules.
   moduleNameMapper: {
     '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',

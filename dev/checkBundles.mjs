@@ -6,7 +6,7 @@ import process from 'node:process';
 import { gzipSync } from 'node:zlib';
 
 const OUTPUT_DIRECTORY = 'dist';
-const DEVELOPMENT_SOURCE = /^(dev|e2e|src\/testing)\//;
+const DEVELOPMENT_SOURCE = /^(dev|e2e|testing)\//;
 
 const formatSize = bytes => `${Math.round(bytes.length / 1000)} kB`;
 

@@ -5,9 +5,9 @@ import {
   createEvent,
   createEventList,
   createLiveEvent,
-} from './testing/fixtures';
-import { pressControl, renderApp } from './testing/renderApp';
-import { createTestServices } from './testing/services';
+} from '../testing/fixtures';
+import { pressControl, renderApp } from '../testing/renderApp';
+import { createTestServices } from '../testing/services';
 
 const DERBY_ROW = /^Galatasaray – Fenerbahçe/;
 

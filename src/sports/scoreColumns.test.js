@@ -1,6 +1,6 @@
 import { createI18n } from '../i18n';
-import { createLiveEvent } from '../testing/fixtures';
-import { createPeriods } from '../testing/liveFixtures';
+import { createLiveEvent } from '../../testing/fixtures';
+import { createPeriods } from '../../testing/liveFixtures';
 import { getSportDefinition } from '.';
 
 const { t } = createI18n('en');

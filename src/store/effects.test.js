@@ -1,5 +1,5 @@
-import { createTestServices } from '../testing/services';
-import { startStore } from '../testing/startStore';
+import { createTestServices } from '../../testing/services';
+import { startStore } from '../../testing/startStore';
 
 async function startWithChannels(createChannels) {
   jest.spyOn(console, 'error').mockImplementation(() => {});

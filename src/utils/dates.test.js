@@ -1,4 +1,4 @@
-import { createEvent } from '../testing/fixtures';
+import { createEvent } from '../../testing/fixtures';
 import { formatTimeOfDay, getEventDateKey } from './dates';
 import { sortByStartTime } from './eventOrder';
 

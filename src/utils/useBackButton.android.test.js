@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
-import { advanceTime, pressControl, renderApp } from '../testing/renderApp';
+import { advanceTime, pressControl, renderApp } from '../../testing/renderApp';
 
 async function pressBackButton() {
   act(() => DeviceEventEmitter.emit('hardwareBackPress'));

@@ -1,10 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 import { navigationRef } from '../../navigation/navigationRef';
-import { choosePushOutcome, createAlertRoutes } from '../../testing/alerts';
-import { createEvent } from '../../testing/fixtures';
-import { createEventDetail } from '../../testing/liveFixtures';
-import { openScreen, pressControl, renderApp } from '../../testing/renderApp';
-import { createTestServices } from '../../testing/services';
+import { choosePushOutcome, createAlertRoutes } from '../../../testing/alerts';
+import { createEvent } from '../../../testing/fixtures';
+import { createEventDetail } from '../../../testing/liveFixtures';
+import {
+  openScreen,
+  pressControl,
+  renderApp,
+} from '../../../testing/renderApp';
+import { createTestServices } from '../../../testing/services';
 
 const FOLLOWED = {
   favorites: {

@@ -1,6 +1,6 @@
 import { createI18n } from '../../i18n';
-import { createEvent, createLiveEvent, TEAMS } from '../../testing/fixtures';
-import { createPeriods } from '../../testing/liveFixtures';
+import { createEvent, createLiveEvent, TEAMS } from '../../../testing/fixtures';
+import { createPeriods } from '../../../testing/liveFixtures';
 import { getEventPhase } from '../../utils/eventPhase';
 import { describeEvent, getStatusLabel, joinStatusLabel } from './statusLabel';
 

@@ -1,5 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { openScreen, pressControl, renderApp } from '../../testing/renderApp';
+import {
+  openScreen,
+  pressControl,
+  renderApp,
+} from '../../../testing/renderApp';
 
 async function openThemeSheet() {
   await renderApp();

@@ -3,8 +3,8 @@ import { createFakeKeychain } from '../../../dev/fakeKeychain';
 import {
   createAccountServer,
   createFailingRoute,
-} from '../../testing/accountServer';
-import { pressControl, renderApp } from '../../testing/renderApp';
+} from '../../../testing/accountServer';
+import { pressControl, renderApp } from '../../../testing/renderApp';
 
 async function openAccount() {
   const server = createAccountServer();

@@ -1,6 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createEvent, createEventList, TEAMS } from '../../testing/fixtures';
-import { advanceTime, pressControl, renderApp } from '../../testing/renderApp';
+import { createEvent, createEventList, TEAMS } from '../../../testing/fixtures';
+import {
+  advanceTime,
+  pressControl,
+  renderApp,
+} from '../../../testing/renderApp';
 
 const createFavorite = (targetId, sortIndex) => [
   `team:${targetId}`,

@@ -5,18 +5,18 @@ import {
   createEventList,
   TEAMS,
   validateFixture,
-} from '../../testing/fixtures';
+} from '../../../testing/fixtures';
 import {
   createSeason,
   createStandingRow,
   createTie,
-} from '../../testing/leagueFixtures';
+} from '../../../testing/leagueFixtures';
 import {
   advanceTime,
   openScreen,
   pressControl,
   renderApp,
-} from '../../testing/renderApp';
+} from '../../../testing/renderApp';
 
 const SEASON_ROUTE = 'GET /competitions/super-lig/seasons/current';
 

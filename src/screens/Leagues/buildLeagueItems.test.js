@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { en } from '../../i18n/en';
-import { createCompetition } from '../../testing/fixtures';
+import { createCompetition } from '../../../testing/fixtures';
 import { buildLeagueItems } from './buildLeagueItems';
 
 const competitions = [

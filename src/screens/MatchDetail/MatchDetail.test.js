@@ -6,14 +6,17 @@ import {
   createBroadcast,
   createEvent,
   createLiveEvent,
-} from '../../testing/fixtures';
-import { createEventDetail, createIncident } from '../../testing/liveFixtures';
+} from '../../../testing/fixtures';
+import {
+  createEventDetail,
+  createIncident,
+} from '../../../testing/liveFixtures';
 import {
   advanceTime,
   openScreen,
   pressControl,
   renderApp,
-} from '../../testing/renderApp';
+} from '../../../testing/renderApp';
 
 const LINEUPS = ['home', 'away'].flatMap(teamSide =>
   times(11, index => ({

@@ -1,16 +1,16 @@
 import { act, screen } from '@testing-library/react-native';
-import { createEventList, createLiveEvent } from '../../testing/fixtures';
+import { createEventList, createLiveEvent } from '../../../testing/fixtures';
 import {
   createEventDetail,
   createIncident,
   pushMessage,
-} from '../../testing/liveFixtures';
+} from '../../../testing/liveFixtures';
 import {
   advanceTime,
   openScreen,
   pressControl,
   renderApp,
-} from '../../testing/renderApp';
+} from '../../../testing/renderApp';
 
 const DETAIL_ROUTE = 'GET /events/derby';
 const goalless = createLiveEvent();

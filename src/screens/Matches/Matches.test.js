@@ -4,8 +4,12 @@ import {
   createEvent,
   createEventList,
   createLiveEvent,
-} from '../../testing/fixtures';
-import { advanceTime, pressControl, renderApp } from '../../testing/renderApp';
+} from '../../../testing/fixtures';
+import {
+  advanceTime,
+  pressControl,
+  renderApp,
+} from '../../../testing/renderApp';
 
 const englishMatch = createLiveEvent({
   id: 'english',

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { TEAMS } from '../../testing/fixtures';
-import { pressControl, renderApp } from '../../testing/renderApp';
+import { TEAMS } from '../../../testing/fixtures';
+import { pressControl, renderApp } from '../../../testing/renderApp';
 
 const renderFirstLaunch = () =>
   renderApp({

@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { saveStandInOptions } from '../../../dev/standInOptions';
 import { createBillingService, NO_ENTITLEMENT } from '../../services/billing';
-import { createAccountServer } from '../../testing/accountServer';
+import { createAccountServer } from '../../../testing/accountServer';
 import {
   advanceTime,
   openScreen,
   pressControl,
   renderApp,
-} from '../../testing/renderApp';
+} from '../../../testing/renderApp';
 
 async function openPaywall({ billingOutcome = 'grant', ...options } = {}) {
   const services = await renderApp({

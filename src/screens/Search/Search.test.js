@@ -4,13 +4,13 @@ import {
   createEventList,
   createTeam,
   validateFixture,
-} from '../../testing/fixtures';
+} from '../../../testing/fixtures';
 import {
   advanceTime,
   openScreen,
   pressControl,
   renderApp,
-} from '../../testing/renderApp';
+} from '../../../testing/renderApp';
 
 const createResults = (teamName, competitions = []) =>
   validateFixture('SearchResults', {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { choosePushOutcome, createAlertRoutes } from '../../testing/alerts';
-import { pressControl, renderApp } from '../../testing/renderApp';
+import { choosePushOutcome, createAlertRoutes } from '../../../testing/alerts';
+import { pressControl, renderApp } from '../../../testing/renderApp';
 
 async function requestPermission(pushOutcome) {
   const registrations = [];

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { palettes } from '../../theme/palettes';
-import { pressControl, renderApp } from '../../testing/renderApp';
+import { pressControl, renderApp } from '../../../testing/renderApp';
 
 async function chooseSetting(rowName, optionName) {
   await renderApp();

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 import {
   createAccountServer,
   createFailingRoute,
-} from '../../testing/accountServer';
-import { pressControl, renderApp } from '../../testing/renderApp';
+} from '../../../testing/accountServer';
+import { pressControl, renderApp } from '../../../testing/renderApp';
 
 async function openSignIn(options) {
   const services = await renderApp({

@@ -5,8 +5,12 @@ import {
   createEventList,
   TEAMS,
   validateFixture,
-} from '../../testing/fixtures';
-import { openScreen, pressControl, renderApp } from '../../testing/renderApp';
+} from '../../../testing/fixtures';
+import {
+  openScreen,
+  pressControl,
+  renderApp,
+} from '../../../testing/renderApp';
 
 async function renderTeam(events, fields) {
   const detail = validateFixture('TeamDetail', {

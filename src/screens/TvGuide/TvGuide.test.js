@@ -7,8 +7,8 @@ import {
   createEvent,
   createEventList,
   createLiveEvent,
-} from '../../testing/fixtures';
-import { pressControl, renderApp } from '../../testing/renderApp';
+} from '../../../testing/fixtures';
+import { pressControl, renderApp } from '../../../testing/renderApp';
 
 const EVENTS = [
   createEvent({ broadcasts: [createBroadcast({ isConfirmed: false })] }),

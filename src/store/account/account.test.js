@@ -6,12 +6,12 @@ import {
 import {
   createAccountServer,
   createFailingRoute,
-} from '../../testing/accountServer';
+} from '../../../testing/accountServer';
 import {
   getTeamTarget,
   startDevice,
   startSignedInDevice,
-} from '../../testing/startDevice';
+} from '../../../testing/startDevice';
 import { favoriteAdded } from '../records/favorites';
 import { syncRequested } from '../sync/slice';
 import {

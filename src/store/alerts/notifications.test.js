@@ -1,4 +1,7 @@
-import { createAlertRoutes, startPermittedStore } from '../../testing/alerts';
+import {
+  createAlertRoutes,
+  startPermittedStore,
+} from '../../../testing/alerts';
 
 const createMessage = (id, collapseId = id) => ({
   title: 'Galatasaray 1-0 Fenerbahçe',

@@ -1,4 +1,4 @@
-import { createEvent } from '../../testing/fixtures';
+import { createEvent } from '../../../testing/fixtures';
 import { getPreferenceKey } from '../records/alertPreferences';
 import { createEventTarget, resolveAlert } from './precedence';
 

@@ -3,8 +3,8 @@ import {
   createAlertRoutes,
   dispatchAndSettle,
   startPermittedStore,
-} from '../../testing/alerts';
-import { startStore } from '../../testing/startStore';
+} from '../../../testing/alerts';
+import { startStore } from '../../../testing/startStore';
 import { signedIn } from '../account/slice';
 import { connectivityChanged, foregroundChanged } from '../device/slice';
 import { favoriteAdded } from '../records/favorites';

@@ -3,9 +3,9 @@ import {
   createAlertRoutes,
   dispatchAndSettle,
   startPermittedStore,
-} from '../../testing/alerts';
-import { createBroadcast, createEvent } from '../../testing/fixtures';
-import { startStore } from '../../testing/startStore';
+} from '../../../testing/alerts';
+import { createBroadcast, createEvent } from '../../../testing/fixtures';
+import { startStore } from '../../../testing/startStore';
 import { MINUTE_MS } from '../../utils/dates';
 import { foregroundChanged } from '../device/slice';
 import { alertPreferenceChanged } from '../records/alertPreferences';

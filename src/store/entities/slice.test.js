@@ -1,4 +1,4 @@
-import { createEventList, createLiveEvent } from '../../testing/fixtures';
+import { createEventList, createLiveEvent } from '../../../testing/fixtures';
 import {
   cachedEntitiesRead,
   entitiesReceived,

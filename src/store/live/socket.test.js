@@ -1,7 +1,7 @@
 import { createDayEventsQuery } from '../../api/events';
-import { createEventList, createLiveEvent } from '../../testing/fixtures';
-import { pushMessage } from '../../testing/liveFixtures';
-import { startStore } from '../../testing/startStore';
+import { createEventList, createLiveEvent } from '../../../testing/fixtures';
+import { pushMessage } from '../../../testing/liveFixtures';
+import { startStore } from '../../../testing/startStore';
 import { selectEvents } from '../entities/selectors';
 import { queryShown } from '../queries/slice';
 

@@ -1,5 +1,5 @@
-import { createTestServices } from '../../testing/services';
-import { startStore } from '../../testing/startStore';
+import { createTestServices } from '../../../testing/services';
+import { startStore } from '../../../testing/startStore';
 import { favoriteAdded } from '../records/favorites';
 import { selectFavoriteIds } from '../records/selectors';
 import { settingsChanged } from '../records/settings';

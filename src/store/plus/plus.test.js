@@ -4,8 +4,8 @@ import {
   createAccountServer,
   createFailingRoute,
   PLUS_ENTITLEMENT,
-} from '../../testing/accountServer';
-import { startDevice, startSignedInDevice } from '../../testing/startDevice';
+} from '../../../testing/accountServer';
+import { startDevice, startSignedInDevice } from '../../../testing/startDevice';
 import { signInRequested, signOutRequested } from '../account/slice';
 import { foregroundChanged } from '../device/slice';
 import { syncRequested } from '../sync/slice';

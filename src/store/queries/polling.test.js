@@ -3,8 +3,8 @@ import {
   createEvent,
   createEventList,
   createLiveEvent,
-} from '../../testing/fixtures';
-import { startStore } from '../../testing/startStore';
+} from '../../../testing/fixtures';
+import { startStore } from '../../../testing/startStore';
 import {
   queryHidden,
   queryShown,

@@ -1,6 +1,6 @@
 import { EVENT_LISTS } from '../../api/query';
-import { createEventList } from '../../testing/fixtures';
-import { createTestServices } from '../../testing/services';
+import { createEventList } from '../../../testing/fixtures';
+import { createTestServices } from '../../../testing/services';
 import { readCachedResponse, writeCachedResponse } from './responseCache';
 
 async function writeEntries(entryCount, response = {}) {

@@ -1,5 +1,5 @@
 import vectors from '../../../server/tests/search/folding_vectors.json';
-import { createTeam } from '../../testing/fixtures';
+import { createTeam } from '../../../testing/fixtures';
 import { findByName, foldText } from './matching';
 
 test.each(vectors.folding)(

@@ -1,4 +1,4 @@
-import { startStore } from '../../testing/startStore';
+import { startStore } from '../../../testing/startStore';
 import { searchSaved, selectRecentSearches } from './slice';
 
 async function saveSearches(texts) {

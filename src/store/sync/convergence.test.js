@@ -1,6 +1,9 @@
 import fc from 'fast-check';
-import { createAccountServer } from '../../testing/accountServer';
-import { getTeamTarget, startSignedInDevice } from '../../testing/startDevice';
+import { createAccountServer } from '../../../testing/accountServer';
+import {
+  getTeamTarget,
+  startSignedInDevice,
+} from '../../../testing/startDevice';
 import {
   favoriteAdded,
   favoriteRemoved,

@@ -2,12 +2,12 @@ import times from 'lodash/times';
 import {
   createAccountServer,
   createFailingRoute,
-} from '../../testing/accountServer';
+} from '../../../testing/accountServer';
 import {
   getTeamTarget,
   startDevice,
   startSignedInDevice,
-} from '../../testing/startDevice';
+} from '../../../testing/startDevice';
 import { signInRequested } from '../account/slice';
 import { selectTeams } from '../entities/selectors';
 import { alertPreferenceChanged } from '../records/alertPreferences';

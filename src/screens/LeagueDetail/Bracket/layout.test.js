@@ -1,4 +1,4 @@
-import { createTie } from '../../../testing/leagueFixtures';
+import { createTie } from '../../../../testing/leagueFixtures';
 import { computeBracketLayout, findOpeningColumnIndex } from './layout';
 
 const TIE_HEIGHT = 84;

@@ -1,5 +1,5 @@
 import { getSportDefinition } from '../../../sports';
-import { createStandingRow } from '../../../testing/leagueFixtures';
+import { createStandingRow } from '../../../../testing/leagueFixtures';
 import { getCompactColumns, planTable } from './columns';
 
 test.each([

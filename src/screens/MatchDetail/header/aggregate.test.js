@@ -1,4 +1,4 @@
-import { createEvent } from '../../../testing/fixtures';
+import { createEvent } from '../../../../testing/fixtures';
 import { getAggregate, isFirstLegOf } from './aggregate';
 
 const secondLeg = createEvent({

@@ -1,7 +1,10 @@
 import { createI18n } from '../../../i18n';
 import { football } from '../../../sports/football';
-import { createLiveEvent } from '../../../testing/fixtures';
-import { createIncident, createPeriods } from '../../../testing/liveFixtures';
+import { createLiveEvent } from '../../../../testing/fixtures';
+import {
+  createIncident,
+  createPeriods,
+} from '../../../../testing/liveFixtures';
 import { getDisplaySide, groupIncidents } from './timelineGroups';
 
 const { t } = createI18n('tr');

@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { App } from '../App';
-import { navigationRef } from '../navigation/navigationRef';
-import { DEFAULT_SETTINGS } from '../store/records/settings';
+import { App } from '../src/App';
+import { navigationRef } from '../src/navigation/navigationRef';
+import { DEFAULT_SETTINGS } from '../src/store/records/settings';
 import { createTestServices } from './services';
 
 const TRANSITION_MS = 600;

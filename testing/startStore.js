@@ -1,4 +1,4 @@
-import { createAppStore } from '../store';
+import { createAppStore } from '../src/store';
 import { createTestServices } from './services';
 
 const stopFunctions = [];

@@ -1,5 +1,5 @@
-import { DEFAULT_OPTIONS, saveStandInOptions } from '../../dev/standInOptions';
-import { permissionRequested } from '../store/alerts/slice';
+import { DEFAULT_OPTIONS, saveStandInOptions } from '../dev/standInOptions';
+import { permissionRequested } from '../src/store/alerts/slice';
 import { createEventList, validateFixture } from './fixtures';
 import { startStore } from './startStore';
 

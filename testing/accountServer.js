@@ -1,5 +1,5 @@
-import { getPreferenceKey } from '../store/records/alertPreferences';
-import { getFavoriteKey } from '../store/records/favorites';
+import { getPreferenceKey } from '../src/store/records/alertPreferences';
+import { getFavoriteKey } from '../src/store/records/favorites';
 import { TEAMS, validateFixture } from './fixtures';
 
 export const PLUS_ENTITLEMENT = {

@@ -1,6 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import { signInRequested } from '../store/account/slice';
-import { selectFavoriteIds } from '../store/records/selectors';
+import { signInRequested } from '../src/store/account/slice';
+import { selectFavoriteIds } from '../src/store/records/selectors';
 import { startStore } from './startStore';
 
 /**

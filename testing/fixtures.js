@@ -1,6 +1,6 @@
 import Ajv from 'ajv/dist/2020';
 import addFormats from 'ajv-formats';
-import openApi from '../../server/openapi.json';
+import openApi from '../server/openapi.json';
 
 const ajv = addFormats(new Ajv({ strict: false })).addSchema(openApi, 'api');
 

@@ -3,10 +3,10 @@ import {
   createAsyncStorage,
 } from '@react-native-async-storage/async-storage/jest';
 import axios, { AxiosError } from 'axios';
-import { createFakeBilling } from '../../dev/fakeBilling';
-import { createFakeIdentity } from '../../dev/fakeIdentity';
-import { createFakeKeychain } from '../../dev/fakeKeychain';
-import { createFakePush } from '../../dev/fakePush';
+import { createFakeBilling } from '../dev/fakeBilling';
+import { createFakeIdentity } from '../dev/fakeIdentity';
+import { createFakeKeychain } from '../dev/fakeKeychain';
+import { createFakePush } from '../dev/fakePush';
 
 const API_URL = 'https://api.test';
 
