@@ -20,6 +20,7 @@ from naklen.broadcasts.listings.names import is_similar_name, parse_team_name
         ("J.Sinner", "Jannik Sinner"),
         ("Olympiakos", "Olympiacos"),
         ("Schalke", "FC Schalke 04"),
+        ("1899 Hoffenheim", "TSG 1899 Hoffenheim"),
     ],
 )
 def test_spellings_of_one_team_are_similar(first, second):
@@ -41,6 +42,7 @@ def test_spellings_of_one_team_are_similar(first, second):
         ("Jong Ajax", "Ajax"),
         ("A.Zverev", "Mischa Zverev"),
         ("1860 Münih", "Münih 1900"),
+        ("1922 Konyaspor", "Konyaspor"),
     ],
 )
 def test_different_teams_are_not_similar(first, second):

@@ -46,6 +46,7 @@ TURKISH_EXONYMS = {
     "viyana": "wien",
 }
 SYNONYMS = {"utd": "united", "st": "saint", "klj": "koleji"} | TURKISH_EXONYMS
+YEAR_PATTERN = re.compile("[0-9]{4}")
 GENDER_LETTERS = ("k", "e", "w")
 RESERVE_SUFFIXES = ("b", "ii", "2")
 
@@ -55,6 +56,8 @@ class TeamName(NamedTuple):
     numbers: tuple[str, ...]
     # A youth or reserve side.
     is_junior: bool
+    # A year in front names a club of its own: 1922 Konyaspor is not Konyaspor.
+    leading_year: str | None
 
 
 @lru_cache(maxsize=65_536)
@@ -66,7 +69,8 @@ def parse_team_name(text: str) -> TeamName:
     stems = [SYNONYMS.get(word, word).removesuffix("spor") for word in words if not word.isdigit()]
     significant = [stem for stem in stems if stem and not IGNORED_WORD_PATTERN.fullmatch(stem)]
     numbers = tuple(word for word in words if word.isdigit())
-    return TeamName(tuple(significant or words), numbers, is_junior)
+    leading_year = words[0] if words and YEAR_PATTERN.fullmatch(words[0]) else None
+    return TeamName(tuple(significant or words), numbers, is_junior, leading_year)
 
 
 @lru_cache(maxsize=65_536)
@@ -79,6 +83,8 @@ def is_similar_name(first: TeamName, second: TeamName) -> bool:
     """Allow a sponsor, a shortened name, an abbreviation or a transliteration on either side."""
     if first.is_junior != second.is_junior:
         return False
+    if lacks_leading_year(first, second) or lacks_leading_year(second, first):
+        return False
     if first.numbers and second.numbers and set(first.numbers).isdisjoint(second.numbers):
         return False
     return (
@@ -88,6 +94,10 @@ def is_similar_name(first: TeamName, second: TeamName) -> bool:
         or is_contraction(first.words, second.words)
         or is_contraction(second.words, first.words)
     )
+
+
+def lacks_leading_year(name: TeamName, other: TeamName) -> bool:
+    return other.leading_year is not None and other.leading_year not in name.numbers
 
 
 def is_generic_short_form(name: TeamName, full_name: TeamName) -> bool:
