@@ -5,6 +5,7 @@ from datetime import datetime
 from enum import StrEnum
 from typing import Any, ClassVar, TypeVar
 
+from pydantic_core import from_json
 from sqlalchemy import (
     ColumnElement,
     DateTime,
@@ -75,6 +76,8 @@ def create_database_engine(database_url: str) -> Engine:
         pool_pre_ping=True,
         pool_timeout=5,
         hide_parameters=True,
+        # The standard library's parser took a sixth of the time of loading an event list.
+        json_deserializer=from_json,
         connect_args=CONNECTION_OPTIONS,
     )
 
