@@ -1,7 +1,8 @@
 const { launchApp } = require('../support/app');
 const { scene } = require('./fixtures');
 
-const SPORT_IDS = Object.keys(require('../../src/i18n/en/sports.json').names);
+const SPORT_IDS = require('../../server/openapi.json').components.schemas
+  .SportId.enum;
 
 scene.beforeEach(({ page }) => launchApp(page));
 
